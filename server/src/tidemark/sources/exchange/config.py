@@ -1,0 +1,50 @@
+"""The `[exchange]` table of the sources file."""
+
+from typing import Annotated, Self
+
+from pydantic import BaseModel, ConfigDict, Field, field_validator, model_validator
+
+SUPPORTED_EXCHANGE_IDS = ("binance", "binanceusdm", "bybit", "okx")
+
+_HttpUrl = Annotated[str, Field(pattern=r"^https?://[^\s/]+\S*$")]
+_WebSocketUrl = Annotated[str, Field(pattern=r"^wss?://[^\s/]+\S*$")]
+
+
+class VenueConfig(BaseModel):
+    """One market of an exchange, by ccxt id.
+
+    `rest_url` and `websocket_url` replace the scheme and host of every URL that ccxt knows for the
+    exchange; the exchange's own paths are appended.
+    """
+
+    model_config = ConfigDict(extra="forbid", frozen=True)
+
+    id: str
+    rest_url: _HttpUrl | None = None
+    websocket_url: _WebSocketUrl | None = None
+
+    @field_validator("id")
+    @classmethod
+    def _validate_id(cls, exchange_id: str) -> str:
+        if exchange_id not in SUPPORTED_EXCHANGE_IDS:
+            raise ValueError(
+                f"unsupported exchange id {exchange_id!r}; "
+                f"supported ids: {', '.join(SUPPORTED_EXCHANGE_IDS)}"
+            )
+        return exchange_id
+
+    @model_validator(mode="after")
+    def _validate_urls(self) -> Self:
+        if (self.rest_url is None) != (self.websocket_url is None):
+            raise ValueError("rest_url and websocket_url must be set together")
+        return self
+
+
+class ExchangeConfig(BaseModel):
+    model_config = ConfigDict(extra="forbid", frozen=True)
+
+    name: str = Field(min_length=1)
+    credit_url: _HttpUrl | None = None
+    symbol_limit: int = Field(default=100, ge=1, le=1_000)
+    futures: VenueConfig
+    spot: VenueConfig | None = None
