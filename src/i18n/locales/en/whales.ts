@@ -1,0 +1,3 @@
+export const whales = {
+  title: 'Whales',
+} as const;
