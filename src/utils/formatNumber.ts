@@ -73,3 +73,14 @@ export function getDirection(change: NumericValue, decimalPlaces = 2): Direction
   if (rounded === undefined || rounded.isZero()) return 'flat';
   return rounded.isPositive() ? 'up' : 'down';
 }
+
+/** Formats a signed percentage without its sign. */
+export function formatUnsignedPercent(percent: NumericValue): string {
+  return formatPercent(parseDecimal(percent)?.abs());
+}
+
+/** Formats a signed percentage as an arrow and an unsigned value: `↓ 1.04%`. Zero has no arrow. */
+export function formatChange(percent: NumericValue): string {
+  const arrow = { up: '↑ ', down: '↓ ', flat: '' }[getDirection(percent)];
+  return arrow + formatUnsignedPercent(percent);
+}

@@ -1,0 +1,126 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import { useTheme } from '../../../context/ThemeContext';
+import type { ColorName } from '../../../styles/theme';
+import { normalizeValues } from '../../../utils/normalizeValues';
+
+interface AreaChartProps {
+  /** Evenly spaced values, oldest first. Fewer than two draw nothing. */
+  values: readonly number[];
+  height: number;
+  /** The spoken summary of the chart. */
+  label: string;
+  color?: ColorName;
+  /** The index of a value to mark with a dashed vertical line and a ring. */
+  markerIndex?: number;
+  markerColor?: ColorName;
+  /** A value to mark with a horizontal line. */
+  baseline?: number;
+}
+
+/** Space around the plot for the marker ring. */
+const PLOT_INSET = 6;
+
+/** gifted-charts draws its plot this far below its own top edge. */
+const LIBRARY_TOP_OFFSET = 10;
+
+/** A small line chart without axes that fills the width of its parent. */
+export const AreaChart = memo(function AreaChart({
+  values,
+  height,
+  label,
+  color = 'accent',
+  markerIndex,
+  markerColor = 'text',
+  baseline,
+}: AreaChartProps) {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+
+  const elevations = normalizeValues(baseline === undefined ? values : [...values, baseline]).map(
+    (ratio) => PLOT_INSET + ratio * (height - 2 * PLOT_INSET),
+  );
+  const baselineElevation = baseline === undefined ? undefined : elevations.pop();
+  const markerElevation = markerIndex === undefined ? undefined : elevations[markerIndex];
+  const step = (width - 2 * PLOT_INSET) / (values.length - 1);
+  const markerX = PLOT_INSET + (markerIndex ?? 0) * step;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.chart, { height }]}
+    >
+      {width > 0 && values.length > 1 && (
+        <>
+          <View style={styles.plot}>
+            <LineChart
+              areaChart
+              data={elevations.map((value) => ({ value }))}
+              width={width}
+              height={height}
+              maxValue={height}
+              spacing={step}
+              initialSpacing={PLOT_INSET}
+              endSpacing={0}
+              color={colors[color]}
+              thickness={1.5}
+              startFillColor={colors[color]}
+              endFillColor={colors[color]}
+              startOpacity={0.25}
+              endOpacity={0}
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisThickness={0}
+              hideAxesAndRules
+              hideYAxisText
+              hideDataPoints
+              disableScroll
+            />
+          </View>
+          <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+            {baselineElevation !== undefined && (
+              <Line
+                x1={0}
+                x2={width}
+                y1={height - baselineElevation}
+                y2={height - baselineElevation}
+                stroke={colors.borderStrong}
+              />
+            )}
+            {markerElevation !== undefined && (
+              <>
+                <Line
+                  x1={markerX}
+                  x2={markerX}
+                  y1={0}
+                  y2={height}
+                  stroke={colors.textMuted}
+                  strokeDasharray="3 3"
+                />
+                <Circle
+                  cx={markerX}
+                  cy={height - markerElevation}
+                  r={4.5}
+                  fill={colors.surface}
+                  stroke={colors[markerColor]}
+                  strokeWidth={2}
+                />
+              </>
+            )}
+          </Svg>
+        </>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  chart: { overflow: 'hidden', pointerEvents: 'none' },
+  plot: { position: 'absolute', top: -LIBRARY_TOP_OFFSET, left: 0, right: 0 },
+});
