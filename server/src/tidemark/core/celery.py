@@ -1,0 +1,48 @@
+"""The Celery application, and the `TaskQueue` that sends to it."""
+
+import asyncio
+from collections.abc import Mapping
+
+import structlog
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+from tidemark.core.config import Settings
+from tidemark.core.task_queue import QueueName, TaskArgument
+
+logger = structlog.get_logger(__name__)
+
+
+def create_celery(settings: Settings, task_queues: Mapping[str, QueueName]) -> Celery:
+    celery = Celery("tidemark", broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:celery:",
+            "socket_connect_timeout": 5,
+        },
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_routes={name: {"queue": str(queue)} for name, queue in task_queues.items()},
+        task_default_queue=str(QueueName.DEFAULT),
+        task_ignore_result=True,
+        # With one prefetched message per process, a long task delays no other task.
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        worker_cancel_long_running_tasks_on_connection_loss=False,
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
+    )
+    return celery
+
+
+class CeleryTaskQueue:
+    def __init__(self, celery: Celery) -> None:
+        self._celery = celery
+
+    async def enqueue(self, task_name: str, *arguments: TaskArgument) -> None:
+        try:
+            await asyncio.to_thread(self._celery.send_task, task_name, arguments, retry=False)
+        except OperationalError:
+            # Due work is a row in PostgreSQL, which the next periodic run or request finds.
+            logger.warning("task was not enqueued: Redis is unreachable", task_name=task_name)

@@ -1,0 +1,34 @@
+from fastapi import APIRouter
+
+from tidemark.core.clock import DAY_MS
+from tidemark.freshness import repository
+from tidemark.freshness.schemas import SourceGap, SourceList, SourceStatus
+from tidemark.runtime import RuntimeDependency
+
+_MAX_GAP_COUNT = 100
+
+router = APIRouter(tags=["sources"])
+
+
+@router.get("/sources")
+async def list_sources(runtime: RuntimeDependency) -> SourceList:
+    now_ms = runtime.clock.get_time_ms()
+    async with runtime.sessions() as session:
+        success_times = await repository.get_success_times(session)
+        gaps = await repository.list_gaps(session, now_ms - DAY_MS, _MAX_GAP_COUNT)
+    items = []
+    for source in runtime.sources.list_descriptors():
+        updated_at = success_times.get(source.id)
+        items.append(
+            SourceStatus(
+                id=source.id,
+                kind=source.kind,
+                name=source.name,
+                credit_url=source.credit_url,
+                notice=source.notice,
+                updated_at=updated_at,
+                is_stale=updated_at is None or now_ms - updated_at > source.max_age_ms,
+                gaps=[SourceGap.model_validate(gap) for gap in gaps if gap.source_id == source.id],
+            )
+        )
+    return SourceList(items=items, next_cursor=None, is_demo=runtime.sources.is_demo)

@@ -1,0 +1,3 @@
+from tidemark.runtime import TaskDefinition
+
+TASKS: list[TaskDefinition] = []

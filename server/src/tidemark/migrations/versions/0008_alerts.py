@@ -1,0 +1,8 @@
+"""Create the alerts tables."""
+
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,125 @@
+"""Fetches documents over HTTP with a timeout, a size limit and conditional requests."""
+
+import asyncio
+import hashlib
+from collections.abc import Mapping
+from email.utils import parsedate_to_datetime
+from http import HTTPStatus
+from string import Template
+from typing import NamedTuple
+
+import httpx
+
+from tidemark.core.clock import DAY_MS, SECOND_MS, Clock
+from tidemark.core.redis import NamespacedRedis
+from tidemark.sources.documents.errors import SourceError
+
+MAX_DOCUMENT_BYTES = 10_000_000
+TIMEOUT_SECONDS = 20.0
+
+_CONDITIONAL_HEADERS = {"etag": "If-None-Match", "last-modified": "If-Modified-Since"}
+
+
+class Document(NamedTuple):
+    body: bytes
+    content_type: str
+
+
+class HttpStatusError(SourceError):
+    def __init__(self, status_code: int, retry_after_ms: int) -> None:
+        super().__init__(f"HTTP status {status_code}", retry_after_ms)
+        self.status_code = status_code
+
+
+def parse_retry_after_ms(header: str, now_ms: int) -> int:
+    """Read a `Retry-After` header, in seconds or as a date; at most one day."""
+    try:
+        if header.isdecimal():
+            delay_ms = int(header) * SECOND_MS
+        else:
+            delay_ms = int(parsedate_to_datetime(header).timestamp() * SECOND_MS) - now_ms
+    except ValueError:
+        return 0
+    return min(max(delay_ms, 0), DAY_MS)
+
+
+class DocumentFetcher:
+    def __init__(
+        self,
+        redis: NamespacedRedis,
+        clock: Clock,
+        environment: Mapping[str, str],
+        timeout_seconds: float = TIMEOUT_SECONDS,
+    ) -> None:
+        self._redis = redis
+        self._clock = clock
+        self._environment = environment
+        self._timeout_seconds = timeout_seconds
+        self._client = httpx.AsyncClient(
+            follow_redirects=True, timeout=None, headers={"User-Agent": "Tidemark"}
+        )
+
+    async def fetch(self, url: str, headers: Mapping[str, str]) -> Document:
+        """Return the current document, from the cache if it is unchanged, or raise SourceError."""
+        cache_key = self._redis.build_key("document", hashlib.sha256(url.encode()).hexdigest())
+        cached = await self._redis.client.hgetall(cache_key)  # type: ignore[misc]
+        request_headers = {name: self._expand(value) for name, value in headers.items()}
+        for response_header, request_header in _CONDITIONAL_HEADERS.items():
+            if validator := cached.get(response_header.encode()):
+                request_headers[request_header] = validator.decode()
+
+        response, body = await self._download(self._expand(url), request_headers)
+        if response.status_code == HTTPStatus.NOT_MODIFIED and cached:
+            return Document(cached[b"body"], cached[b"content-type"].decode())
+        if not response.is_success:
+            retry_after = response.headers.get("retry-after", "0")
+            retry_after_ms = parse_retry_after_ms(retry_after, self._clock.get_time_ms())
+            raise HttpStatusError(response.status_code, retry_after_ms)
+
+        document = Document(body, response.headers.get("content-type", ""))
+        await self._store(cache_key, document, response.headers)
+        return document
+
+    async def close(self) -> None:
+        await self._client.aclose()
+
+    def _expand(self, text: str) -> str:
+        template = Template(text)
+        for name in template.get_identifiers():
+            if not self._environment.get(name):
+                raise SourceError(f"environment variable {name} is not set")
+        return template.safe_substitute(self._environment)
+
+    async def _download(self, url: str, headers: dict[str, str]) -> tuple[httpx.Response, bytes]:
+        body = bytearray()
+        try:
+            async with (
+                asyncio.timeout(self._timeout_seconds),
+                self._client.stream("GET", url, headers=headers) as response,
+            ):
+                async for chunk in response.aiter_bytes():
+                    body += chunk
+                    if len(body) > MAX_DOCUMENT_BYTES:
+                        raise SourceError(f"response exceeds {MAX_DOCUMENT_BYTES} bytes")
+        except TimeoutError:
+            raise SourceError(f"no complete response within {self._timeout_seconds:g} s") from None
+        except (httpx.HTTPError, httpx.InvalidURL) as error:
+            # The text of an httpx error can quote the URL or a header, and so a key.
+            raise SourceError(f"request failed with {type(error).__name__}") from None
+        return response, bytes(body)
+
+    async def _store(self, cache_key: str, document: Document, headers: httpx.Headers) -> None:
+        validators = {name: headers.get(name, "") for name in _CONDITIONAL_HEADERS}
+        if not any(validators.values()):
+            return
+        async with self._redis.client.pipeline() as pipeline:
+            pipeline.hset(
+                cache_key,
+                mapping={
+                    "body": document.body,
+                    "content-type": document.content_type,
+                    **validators,
+                },
+            )
+            pipeline.pexpire(cache_key, DAY_MS)
+            await pipeline.execute()
