@@ -45,7 +45,7 @@ async def claim_attempt(
 
 async def get_success_times(session: AsyncSession) -> dict[str, int | None]:
     rows = await session.execute(select(SourceStatusRow.source_id, SourceStatusRow.succeeded_at))
-    return {source_id: succeeded_at for source_id, succeeded_at in rows}
+    return dict(rows.all())
 
 
 async def record_gap(session: AsyncSession, source_id: str, start_time: int, end_time: int) -> None:
