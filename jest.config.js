@@ -15,7 +15,7 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|gifted-charts-core))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|gifted-charts-core|@web3icons))',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     moduleNameMapper: {

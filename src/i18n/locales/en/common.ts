@@ -30,6 +30,23 @@ export const common = {
   asOf: 'as of {{time}}',
   about: 'About {{topic}}',
   change: { up: 'Up {{percent}}', down: 'Down {{percent}}', flat: 'Unchanged', missing: 'No data' },
+  tabWithUnread: '{{label}}, {{unreadCount}} unread',
+  dataStatus: {
+    offline: 'No connection',
+    refreshFailed: 'Couldn’t refresh',
+    savedAsOf: 'Showing saved data as of {{time}}',
+    delayed: 'Data is delayed',
+    staleSince: 'No update from {{name}} since {{time}}',
+    neverUpdated: 'Nothing has arrived from {{name}} yet',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your settings, saved news and alerts are safe.',
+  },
+  invalidServerUrl: {
+    title: 'This build has no secure server',
+    message: 'Set TIDEMARK_SERVER_URL to an https:// address and build the app again.',
+  },
   loadError: {
     title: 'Couldn’t load this',
     message: 'The server didn’t answer. Try again in a moment.',

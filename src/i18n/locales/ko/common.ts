@@ -32,6 +32,23 @@ export const common: Translation<typeof english> = {
     flat: '보합',
     missing: '데이터 없음',
   },
+  tabWithUnread: '{{label}}, 읽지 않음 {{unreadCount}}개',
+  dataStatus: {
+    offline: '인터넷 연결 없음',
+    refreshFailed: '새로 고치지 못했어요',
+    savedAsOf: '{{time}} 기준으로 저장된 데이터예요',
+    delayed: '데이터가 지연되고 있어요',
+    staleSince: '{{time}} 이후 {{name}} 업데이트가 없어요',
+    neverUpdated: '아직 {{name}}에서 받은 데이터가 없어요',
+  },
+  crash: {
+    title: '문제가 생겼어요',
+    message: '설정과 저장한 뉴스, 알림 내역은 그대로 있어요.',
+  },
+  invalidServerUrl: {
+    title: '보안 서버 주소가 없는 빌드예요',
+    message: 'TIDEMARK_SERVER_URL을 https:// 주소로 설정한 뒤 다시 빌드해 주세요.',
+  },
   loadError: {
     title: '불러오지 못했어요',
     message: '서버가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',

@@ -1,0 +1,42 @@
+import { useImperativeHandle, useState, type ComponentProps } from 'react';
+import { View } from 'react-native';
+import type { WebViewNavigationEvent } from 'react-native-webview/lib/WebViewTypes';
+
+import type { WebViewComponent } from '../src/services/services';
+
+/** Stands in for react-native-webview, which has no browser implementation. */
+export function IframeWebView({
+  ref,
+  source,
+  style,
+  onLoad,
+  onLoadEnd,
+}: ComponentProps<WebViewComponent>) {
+  const [reloadCount, setReloadCount] = useState(0);
+  const url = source && 'uri' in source ? source.uri : undefined;
+
+  useImperativeHandle(ref, () => ({
+    // A page cannot read or change the history of a cross-origin frame.
+    goBack: () => {},
+    reload: () => setReloadCount((count) => count + 1),
+  }));
+
+  function handleLoad(): void {
+    const event = { nativeEvent: { url, loading: false, canGoBack: false } };
+    onLoad?.(event as WebViewNavigationEvent);
+    onLoadEnd?.(event as WebViewNavigationEvent);
+  }
+
+  return (
+    <View style={[{ flex: 1 }, style]}>
+      <iframe
+        key={reloadCount}
+        src={url}
+        title={url}
+        sandbox="allow-scripts"
+        onLoad={handleLoad}
+        style={{ flex: 1, border: 0, background: 'white' }}
+      />
+    </View>
+  );
+}

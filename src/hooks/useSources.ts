@@ -1,0 +1,17 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '../context/ServicesContext';
+import { getResponseData } from '../services/api/client';
+import type { SourceList } from '../services/api/types';
+
+const POLL_INTERVAL_MS = 30_000;
+
+export function useSources(): UseQueryResult<SourceList> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['sources'],
+    queryFn: ({ signal }) => getResponseData(api.GET('/v1/sources', { signal })),
+    staleTime: POLL_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import type { Services } from './services';
+
+/** Ties the services to the app's state and the network. Returns the function that stops them. */
+export function startServices({ liveConnection, queryPersister }: Services): () => void {
+  // NetInfo's reachability probe would contact a third-party host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  function updateConnection(): void {
+    if (focusManager.isFocused() && onlineManager.isOnline()) liveConnection.start();
+    else liveConnection.stop();
+  }
+
+  const stopPersisting = queryPersister.start();
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    onlineManager.setOnline(isConnected !== false);
+    updateConnection();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    // iOS reports `inactive` while the app is still visible, such as behind a permission prompt.
+    focusManager.setFocused(appState !== 'background');
+    if (appState !== 'active') queryPersister.flush();
+    updateConnection();
+  });
+  updateConnection();
+
+  return () => {
+    appStateSubscription.remove();
+    stopWatchingNetwork();
+    stopPersisting();
+    liveConnection.stop();
+  };
+}
