@@ -127,6 +127,7 @@ class RequestPriority(StrEnum):
     """
 
     OPEN_INTEREST = "open_interest"
+    SNAPSHOT = "snapshot"  # Instruments, tickers, funding and ratios; ahead of history.
     NORMAL = "normal"
     ON_DEMAND = "on_demand"
 

@@ -1,0 +1,1 @@
+"""Loopback playback of recorded exchange data."""
