@@ -38,9 +38,13 @@ export function formatNumber(value: NumericValue, decimalPlaces?: number): strin
   return text.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
-/** Formats a price with every digit of the tick size, without a currency sign: `108,728.0`. */
+/**
+ * Formats a price with every digit of the tick size, without a currency sign: `108,728.0`.
+ * Without `pricePrecision`, a decimal string keeps all of its decimals, trailing zeros included.
+ */
 export function formatPrice(value: NumericValue, pricePrecision?: number): string {
-  return formatNumber(value, pricePrecision);
+  const writtenPrecision = typeof value === 'string' ? value.split('.')[1]?.length : undefined;
+  return formatNumber(value, pricePrecision ?? writtenPrecision);
 }
 
 /** Formats an amount to about three digits: `4.82M` and `467B`, or `482만` and `4,673억`. */

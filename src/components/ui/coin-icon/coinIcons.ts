@@ -1,3 +1,11 @@
+import BERA from '@web3icons/core/svgs/networks/background/berachain.svg.js';
+import HYPE from '@web3icons/core/svgs/networks/background/hyper-evm.svg.js';
+import INJ from '@web3icons/core/svgs/networks/background/injective.svg.js';
+import KAIA from '@web3icons/core/svgs/networks/background/kaia.svg.js';
+import S from '@web3icons/core/svgs/networks/background/sonic.svg.js';
+import TON from '@web3icons/core/svgs/networks/background/ton.svg.js';
+import WLD from '@web3icons/core/svgs/networks/background/world.svg.js';
+import ZK from '@web3icons/core/svgs/networks/background/zksync.svg.js';
 import ONE_INCH from '@web3icons/core/svgs/tokens/background/1INCH.svg.js';
 import AAVE from '@web3icons/core/svgs/tokens/background/AAVE.svg.js';
 import ADA from '@web3icons/core/svgs/tokens/background/ADA.svg.js';
@@ -20,6 +28,7 @@ import CHZ from '@web3icons/core/svgs/tokens/background/CHZ.svg.js';
 import COMP from '@web3icons/core/svgs/tokens/background/COMP.svg.js';
 import CRV from '@web3icons/core/svgs/tokens/background/CRV.svg.js';
 import DASH from '@web3icons/core/svgs/tokens/background/DASH.svg.js';
+import DOGE from '@web3icons/core/svgs/tokens/background/DOGE.svg.js';
 import DOT from '@web3icons/core/svgs/tokens/background/DOT.svg.js';
 import DYDX from '@web3icons/core/svgs/tokens/background/DYDX.svg.js';
 import EGLD from '@web3icons/core/svgs/tokens/background/EGLD.svg.js';
@@ -59,11 +68,13 @@ import OP from '@web3icons/core/svgs/tokens/background/OP.svg.js';
 import ORDI from '@web3icons/core/svgs/tokens/background/ORDI.svg.js';
 import PAXG from '@web3icons/core/svgs/tokens/background/PAXG.svg.js';
 import PENDLE from '@web3icons/core/svgs/tokens/background/PENDLE.svg.js';
+import PEPE from '@web3icons/core/svgs/tokens/background/PEPE.svg.js';
 import POL from '@web3icons/core/svgs/tokens/background/POL.svg.js';
 import PYTH from '@web3icons/core/svgs/tokens/background/PYTH.svg.js';
 import QNT from '@web3icons/core/svgs/tokens/background/QNT.svg.js';
 import QTUM from '@web3icons/core/svgs/tokens/background/QTUM.svg.js';
 import RAY from '@web3icons/core/svgs/tokens/background/RAY.svg.js';
+import RENDER from '@web3icons/core/svgs/tokens/background/RNDR.svg.js';
 import ROSE from '@web3icons/core/svgs/tokens/background/ROSE.svg.js';
 import RUNE from '@web3icons/core/svgs/tokens/background/RUNE.svg.js';
 import SAND from '@web3icons/core/svgs/tokens/background/SAND.svg.js';
@@ -94,7 +105,7 @@ import ZEN from '@web3icons/core/svgs/tokens/background/ZEN.svg.js';
 import ZIL from '@web3icons/core/svgs/tokens/background/ZIL.svg.js';
 import ZRX from '@web3icons/core/svgs/tokens/background/ZRX.svg.js';
 
-/** SVG markup by base asset. Each icon is imported by path, because the package root has thousands. */
+/** SVG markup by coin. Each icon is imported by path, because the package root has thousands. */
 export const coinIcons: Partial<Record<string, string>> = {
   '1INCH': ONE_INCH,
   AAVE,
@@ -108,6 +119,7 @@ export const coinIcons: Partial<Record<string, string>> = {
   AXS,
   BAT,
   BCH,
+  BERA,
   BLUR,
   BNB,
   BTC,
@@ -118,6 +130,7 @@ export const coinIcons: Partial<Record<string, string>> = {
   COMP,
   CRV,
   DASH,
+  DOGE,
   DOT,
   DYDX,
   EGLD,
@@ -133,11 +146,14 @@ export const coinIcons: Partial<Record<string, string>> = {
   GMX,
   GRT,
   HBAR,
+  HYPE,
   ICP,
   IMX,
+  INJ,
   IOTA,
   JASMY,
   JUP,
+  KAIA,
   KAS,
   KAVA,
   KSM,
@@ -157,13 +173,16 @@ export const coinIcons: Partial<Record<string, string>> = {
   ORDI,
   PAXG,
   PENDLE,
+  PEPE,
   POL,
   PYTH,
   QNT,
   QTUM,
   RAY,
+  RENDER,
   ROSE,
   RUNE,
+  S,
   SAND,
   SEI,
   SHIB,
@@ -177,11 +196,13 @@ export const coinIcons: Partial<Record<string, string>> = {
   TAO,
   THETA,
   TIA,
+  TON,
   TRB,
   TRX,
   UNI,
   USDC,
   VET,
+  WLD,
   XLM,
   XMR,
   XRP,
@@ -190,5 +211,6 @@ export const coinIcons: Partial<Record<string, string>> = {
   ZEC,
   ZEN,
   ZIL,
+  ZK,
   ZRX,
 };
