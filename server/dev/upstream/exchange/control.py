@@ -1,0 +1,192 @@
+"""The HTTP API with which tests steer the exchange, under `/control/exchange/`.
+
+Bodies are JSON and typed in `schemas.py`; `?` marks an optional field. `symbol` is always the
+perpetual's, also for a spot trade. Times and durations follow the simulator's clock. An invalid
+body gets status 400 and `{"error": message}`.
+
+POST
+    trades          {symbol, side: buy|sell, notionalUsd | quantity, market?, price?, fillCount?,
+                    time?} sends one taker order as same-timestamp fills and returns it. A notional
+                    is rounded up to the step size. Injected orders do not alter candles.
+    liquidations    {symbol, side: long|short, notionalUsd | quantity, price?, time?}
+    burst           {symbols, tradeCount, notionalUsd?, market?} sends trades round-robin. The
+                    timestamps of one symbol are 1 ms apart, so they can run ahead of the clock.
+    open-interest   {symbol, value | changePct | isWithheld, time?} holds the figure from `time`
+                    (default: now) on. While it is withheld, requests for it fail.
+    price-move      {changePct, symbols?, durationSeconds?} scales prices linearly and for good,
+                    on top of their own movement. The default is every symbol.
+    drop            Aborts every WebSocket connection.
+    silence         {kinds: [aggTrade|kline_1m|ticker|forceOrder]} stops those streams, which
+                    still acknowledge subscriptions. An empty list resumes them.
+    malformed-frame {text?} sends `text` (default: truncated JSON) on every connection.
+    repeat-frames   {frameCount?} resends each connection's last events.
+    rate-limit      {durationSeconds} answers every REST request with 429 for that long.
+    delist          {symbol}
+    outage          {isDown} drops connections, and answers REST and handshakes with 503.
+    reset           Clears faults, overrides, statistics and logs, but not price moves.
+
+GET
+    statistics      {peakWeights: {futures, futuresData, spot}, refusalCount, requestCounts}
+    subscriptions   {connectionCount, futures: [stream], spot: [stream]}
+    sent            {whaleTrades, liquidations}, oldest first
+"""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from decimal import Decimal
+from typing import TypeVar
+
+from aiohttp import web
+from pydantic import ValidationError
+from pydantic_core import to_json
+
+from dev.upstream.exchange import schemas
+from dev.upstream.exchange.simulator import ExchangeSimulator, InvalidRequestError
+from tidemark.core.clock import SECOND_MS
+
+_PATH_PREFIX = "/control/exchange/"
+_BURST_BATCH_SIZE = 1_000
+
+_Body = TypeVar("_Body", bound=schemas.ControlModel)
+
+
+class _Controller:
+    def __init__(self, simulator: ExchangeSimulator) -> None:
+        self._simulator = simulator
+        self._hub = simulator.hub
+
+    async def send_trade(self, body: schemas.TradeRequest) -> schemas.SentOrder:
+        return self._simulator.send_trade(body)
+
+    async def send_liquidation(self, body: schemas.LiquidationRequest) -> schemas.SentOrder:
+        return self._simulator.send_liquidation(body)
+
+    async def send_burst(self, body: schemas.BurstRequest) -> None:
+        for symbol in body.symbols:
+            self._simulator.get_contract(symbol, body.market)
+        for index in range(body.trade_count):
+            round_index, symbol_index = divmod(index, len(body.symbols))
+            self._simulator.send_trade(
+                schemas.TradeRequest(
+                    market=body.market,
+                    symbol=body.symbols[symbol_index],
+                    side="sell" if round_index % 2 else "buy",
+                    notional_usd=body.notional_usd,
+                )
+            )
+            if index % _BURST_BATCH_SIZE == 0:
+                await asyncio.sleep(0)
+
+    async def set_open_interest(self, body: schemas.OpenInterestRequest) -> object:
+        derivatives = self._simulator.get_contract(body.symbol).derivatives
+        start = self._simulator.clock.get_time_ms() if body.time is None else body.time
+        value: Decimal | None = body.value
+        if body.change_pct is not None:
+            current = derivatives.get_open_interest(start)
+            if current is None:
+                raise InvalidRequestError(f"changePct needs a value, but {body.symbol} is withheld")
+            value = current * (1 + body.change_pct / 100)
+        derivatives.override_open_interest(start, value)
+        return {"value": value}
+
+    async def move_prices(self, body: schemas.PriceMoveRequest) -> None:
+        simulator = self._simulator
+        symbols = simulator.contracts if body.symbols is None else body.symbols
+        now = simulator.clock.get_time_ms()
+        for contract in [simulator.get_contract(symbol) for symbol in symbols]:
+            contract.history.add_move(now, body.duration_seconds, body.change_pct / 100)
+
+    async def drop_connections(self, _: schemas.ControlModel) -> None:
+        self._hub.drop_connections()
+
+    async def silence_streams(self, body: schemas.SilenceRequest) -> None:
+        self._hub.silenced_kinds = set(body.kinds)
+
+    async def send_malformed_frame(self, body: schemas.MalformedFrameRequest) -> None:
+        for connection in self._hub.connections:
+            connection.send_frame(body.text.encode())
+
+    async def repeat_frames(self, body: schemas.RepeatRequest) -> None:
+        for connection in self._hub.connections:
+            for frame in list(connection.recent_frames)[-body.frame_count :]:
+                connection.send_frame(frame)
+
+    async def start_rate_limit(self, body: schemas.RateLimitRequest) -> None:
+        now = self._simulator.clock.get_time_ms()
+        self._simulator.rate_limited_until = now + body.duration_seconds * SECOND_MS
+
+    async def delist_symbol(self, body: schemas.SymbolRequest) -> None:
+        self._simulator.get_contract(body.symbol).is_delisted = True
+
+    async def set_outage(self, body: schemas.OutageRequest) -> None:
+        self._simulator.is_down = body.is_down
+        if body.is_down:
+            self._hub.drop_connections()
+
+    async def reset_state(self, _: schemas.ControlModel) -> None:
+        self._simulator.reset()
+
+    async def get_statistics(self, _: schemas.ControlModel) -> object:
+        windows = self._simulator.weight_windows
+        return {
+            "peakWeights": {name: window.peak_weight for name, window in windows.items()},
+            "refusalCount": self._simulator.refusal_count,
+            "requestCounts": self._simulator.request_counts,
+        }
+
+    async def get_subscriptions(self, _: schemas.ControlModel) -> object:
+        streams: dict[str, list[str]] = {"futures": [], "spot": []}
+        for connection in self._hub.connections:
+            streams[connection.market] += sorted(connection.streams)
+        return {"connectionCount": len(self._hub.connections), **streams}
+
+    async def get_sent_orders(self, _: schemas.ControlModel) -> object:
+        return {
+            "whaleTrades": list(self._simulator.sent_whale_trades),
+            "liquidations": list(self._simulator.sent_liquidations),
+        }
+
+
+def _create_route(
+    method: str, name: str, body_type: type[_Body], action: Callable[[_Body], Awaitable[object]]
+) -> web.RouteDef:
+    async def handle_request(request: web.Request) -> web.Response:
+        try:
+            result = await action(body_type.model_validate_json(await request.read() or b"{}"))
+        except (ValidationError, InvalidRequestError) as error:
+            return web.json_response({"error": str(error)}, status=400)
+        return web.json_response(body=to_json(result or {}, by_alias=True))
+
+    return web.route(method, _PATH_PREFIX + name, handle_request)
+
+
+def create_control_routes(simulator: ExchangeSimulator) -> list[web.RouteDef]:
+    controller = _Controller(simulator)
+    no_body = schemas.ControlModel
+    return [
+        _create_route("POST", "trades", schemas.TradeRequest, controller.send_trade),
+        _create_route(
+            "POST", "liquidations", schemas.LiquidationRequest, controller.send_liquidation
+        ),
+        _create_route("POST", "burst", schemas.BurstRequest, controller.send_burst),
+        _create_route(
+            "POST", "open-interest", schemas.OpenInterestRequest, controller.set_open_interest
+        ),
+        _create_route("POST", "price-move", schemas.PriceMoveRequest, controller.move_prices),
+        _create_route("POST", "drop", no_body, controller.drop_connections),
+        _create_route("POST", "silence", schemas.SilenceRequest, controller.silence_streams),
+        _create_route(
+            "POST",
+            "malformed-frame",
+            schemas.MalformedFrameRequest,
+            controller.send_malformed_frame,
+        ),
+        _create_route("POST", "repeat-frames", schemas.RepeatRequest, controller.repeat_frames),
+        _create_route("POST", "rate-limit", schemas.RateLimitRequest, controller.start_rate_limit),
+        _create_route("POST", "delist", schemas.SymbolRequest, controller.delist_symbol),
+        _create_route("POST", "outage", schemas.OutageRequest, controller.set_outage),
+        _create_route("POST", "reset", no_body, controller.reset_state),
+        _create_route("GET", "statistics", no_body, controller.get_statistics),
+        _create_route("GET", "subscriptions", no_body, controller.get_subscriptions),
+        _create_route("GET", "sent", no_body, controller.get_sent_orders),
+    ]
