@@ -1,9 +1,9 @@
 """A stand-in exchange that speaks Binance's USD-M futures and spot wire formats.
 
 REST          `/fapi/v1/*`, `/futures/data/*` and `/api/v3/exchangeInfo`
-Futures feed  `ws://HOST/ws`, which ccxt rewrites to `/market/ws/N`: `aggTrade`, `kline_1m`,
+Futures feed  `/market/stream` (combined) or `/market/ws` (raw): `aggTrade`, `kline_1m`,
               `ticker`, `miniTicker` and `forceOrder`
-Spot feed     `ws://HOST/stream/ws`: `aggTrade`
+Spot feed     `/stream` (combined), `/ws` or `/stream/ws` (raw): `aggTrade`
 Market caps   `/coins/markets?per_page=N&page=N`
 Control       `/control/exchange/*`, described in `control.py`
 """

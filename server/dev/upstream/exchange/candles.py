@@ -75,14 +75,16 @@ def subdivide_candle(
     path = generate_path(parent.open, parent.close, [deviation] * count, samples)
 
     prices = _fit_prices(path.prices, low, high, margin=0.35 * deviation)
-    highs = [
-        min(high, top + round(wick))
-        for top, wick in zip(map(max, prices, prices[1:]), path.upper_wicks, strict=True)
-    ]
-    lows = [
-        max(low, bottom - round(wick))
-        for bottom, wick in zip(map(min, prices, prices[1:]), path.lower_wicks, strict=True)
-    ]
+    # A candle with almost no range would flatten every interval below it.
+    minimum_range = min(0.7 * typical_deviation, 1.3 * implied_deviation)
+    highs, lows = [], []
+    for start, end, upper_wick, lower_wick in zip(
+        prices, prices[1:], path.upper_wicks, path.lower_wicks, strict=False
+    ):
+        bottom, top = (start, end) if start < end else (end, start)
+        wick_scale = max(1, (minimum_range - top + bottom) / (upper_wick + lower_wick))
+        highs.append(min(high, top + round(upper_wick * wick_scale)))
+        lows.append(max(low, bottom - round(lower_wick * wick_scale)))
     highs[highs.index(max(highs))] = high
     lows[lows.index(min(lows))] = low
     volume_weights = [

@@ -42,7 +42,9 @@ class PriceModel:
         correlation = _CORRELATIONS.get(instrument.base, _DEFAULT_CORRELATION)
         self._noise = Noise(seed, instrument.symbol, correlation)
         market_cap = instrument.market_cap_usd or _DEFAULT_MARKET_CAP_USD
-        self._daily_deviation = _BTC_DAILY_DEVIATION * (_BTC_MARKET_CAP_USD / market_cap) ** 0.11
+        self._daily_deviation: float = (
+            _BTC_DAILY_DEVIATION * (_BTC_MARKET_CAP_USD / market_cap) ** 0.11
+        )
         self._reference_ticks = instrument.reference_price / float(instrument.tick_size)
         self._daily_volume = (
             instrument.daily_volume_usd / instrument.reference_price / float(instrument.step_size)
@@ -74,7 +76,7 @@ class PriceModel:
         days = range(block_index * _BLOCK_DAY_COUNT, (block_index + 1) * _BLOCK_DAY_COUNT)
         deviations = [
             self._daily_deviation
-            * exp(0.35 * self._noise.interpolate_samples(_VOLATILITY_CYCLE_DAYS, day))
+            * exp(0.1 + 0.3 * self._noise.interpolate_samples(_VOLATILITY_CYCLE_DAYS, day))
             for day in days
         ]
         reference = self._get_trend(_REFERENCE_BLOCK_INDEX)
@@ -86,8 +88,9 @@ class PriceModel:
         )
         candles = []
         for index, (start, end) in enumerate(pairwise(path.prices)):
-            high = max(start, end) + path.upper_wicks[index]
-            low = min(start, end) - path.lower_wicks[index]
+            padding = max(0, self._daily_deviation - abs(end - start)) / 5
+            high = max(start, end) + path.upper_wicks[index] + padding
+            low = min(start, end) - path.lower_wicks[index] - padding
             relative_volume = 0.3 + 0.45 * (high - low) / self._daily_deviation
             volume = self._daily_volume * relative_volume * exp(-start / 2)
             open_, high, low, close = map(self._convert_to_ticks, (start, high, low, end))

@@ -1,7 +1,7 @@
 """Binance's public REST endpoints, with request weights and error bodies."""
 
 import math
-from collections.abc import Callable, Mapping
+from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
 
@@ -9,72 +9,19 @@ import orjson
 from aiohttp import web
 
 from dev.upstream.exchange import payloads
+from dev.upstream.exchange.queries import (
+    BinanceError,
+    Query,
+    list_period_times,
+    parse_contract,
+    parse_interval,
+    parse_kline_limit,
+    parse_time_range,
+)
 from dev.upstream.exchange.simulator import Contract, ExchangeSimulator
 from dev.upstream.exchange.weights import get_klines_weight
 from tidemark.core.clock import SECOND_MS
-from tidemark.core.intervals import Interval, get_open_time, shift_open_time
-
-Query = Mapping[str, str]
-
-_DEFAULT_KLINE_LIMIT = 500
-_MAX_KLINE_LIMIT = 1_500
-_MAX_TIME_MS = 10**13
-
-
-class BinanceError(Exception):
-    def __init__(self, code: int, message: str, status: int = 400) -> None:
-        super().__init__(message)
-        self.code = code
-        self.status = status
-
-
-def _parse_integer(query: Query, name: str, default: int, minimum: int, maximum: int) -> int:
-    text = query.get(name, str(default))
-    if not text.isdecimal() or not minimum <= int(text) <= maximum:
-        raise BinanceError(-1130, f"Data sent for parameter '{name}' is not valid.")
-    return int(text)
-
-
-def _parse_interval(query: Query, name: str) -> Interval:
-    try:
-        return Interval(query.get(name, ""))
-    except ValueError:
-        raise BinanceError(-1120, "Invalid interval.") from None
-
-
-def _parse_kline_limit(query: Query) -> int:
-    return _parse_integer(query, "limit", _DEFAULT_KLINE_LIMIT, 1, _MAX_KLINE_LIMIT)
-
-
-def _parse_contract(simulator: ExchangeSimulator, query: Query) -> Contract:
-    contract = simulator.contracts.get(query.get("symbol", ""))
-    if contract is None:
-        raise BinanceError(-1121, "Invalid symbol.")
-    if contract.is_delisted:
-        raise BinanceError(-1122, "Invalid symbol status.")
-    return contract
-
-
-def _parse_time_range(
-    query: Query, interval: Interval, limit: int, now: int, first_time: int = 0
-) -> tuple[int, int]:
-    """Return the inclusive range of the first `limit` periods from `startTime`, else the last."""
-    end = min(now, _parse_integer(query, "endTime", now, 0, _MAX_TIME_MS))
-    if "startTime" not in query:
-        return shift_open_time(interval, get_open_time(interval, end), 1 - limit), end
-    start = _parse_integer(query, "startTime", 0, 0, _MAX_TIME_MS)
-    previous = get_open_time(interval, max(start, get_open_time(interval, first_time)) - 1)
-    return shift_open_time(interval, previous, 1), min(
-        end, shift_open_time(interval, previous, limit)
-    )
-
-
-def _list_period_times(query: Query, now: int) -> list[int]:
-    period = _parse_interval(query, "period")
-    limit = _parse_integer(query, "limit", 30, 1, 500)
-    start, end = _parse_time_range(query, period, limit, now)
-    times = (shift_open_time(period, start, index) for index in range(limit))
-    return [time_ms for time_ms in times if time_ms <= end]
+from tidemark.core.intervals import shift_open_time
 
 
 def _get_server_time(simulator: ExchangeSimulator, query: Query, now: int) -> object:
@@ -110,10 +57,10 @@ def _get_spot_info(simulator: ExchangeSimulator, query: Query, now: int) -> obje
 
 
 def _get_klines(simulator: ExchangeSimulator, query: Query, now: int) -> object:
-    contract = _parse_contract(simulator, query)
-    interval = _parse_interval(query, "interval")
-    start, end = _parse_time_range(
-        query, interval, _parse_kline_limit(query), now, contract.instrument.listing_time
+    contract = parse_contract(simulator, query)
+    interval = parse_interval(query, "interval")
+    start, end = parse_time_range(
+        query, interval, parse_kline_limit(query), now, contract.instrument.listing_time
     )
     return [
         payloads.format_kline_row(
@@ -130,7 +77,7 @@ def _format_one_or_all(
     now: int,
 ) -> object:
     if "symbol" in query:
-        return format_contract(_parse_contract(simulator, query), now)
+        return format_contract(parse_contract(simulator, query), now)
     return [format_contract(contract, now) for contract in simulator.list_active_contracts()]
 
 
@@ -166,7 +113,7 @@ def _get_funding_info(simulator: ExchangeSimulator, query: Query, now: int) -> o
 
 
 def _get_open_interest(simulator: ExchangeSimulator, query: Query, now: int) -> object:
-    contract = _parse_contract(simulator, query)
+    contract = parse_contract(simulator, query)
     value = contract.derivatives.get_open_interest(now)
     if value is None:
         raise BinanceError(-4108, "Symbol is on delivering or delivered or settling or closed.")
@@ -174,7 +121,7 @@ def _get_open_interest(simulator: ExchangeSimulator, query: Query, now: int) -> 
 
 
 def _get_open_interest_history(simulator: ExchangeSimulator, query: Query, now: int) -> object:
-    contract = _parse_contract(simulator, query)
+    contract = parse_contract(simulator, query)
     tick_size = contract.instrument.tick_size
     return [
         {
@@ -183,14 +130,14 @@ def _get_open_interest_history(simulator: ExchangeSimulator, query: Query, now: 
             "sumOpenInterestValue": f"{value * contract.history.get_price(time) * tick_size:.8f}",
             "timestamp": time,
         }
-        for time in _list_period_times(query, now)
+        for time in list_period_times(query, now)
         if (value := contract.derivatives.get_open_interest(time)) is not None
     ]
 
 
 def _get_long_short_ratios(simulator: ExchangeSimulator, query: Query, now: int) -> object:
-    contract = _parse_contract(simulator, query)
-    times = _list_period_times(query, now)
+    contract = parse_contract(simulator, query)
+    times = list_period_times(query, now)
     return [
         {
             "symbol": contract.instrument.symbol,
@@ -216,7 +163,7 @@ _ENDPOINTS = {
     "/fapi/v1/time": _Endpoint(_get_server_time),
     "/fapi/v1/exchangeInfo": _Endpoint(_get_futures_info),
     "/fapi/v1/klines": _Endpoint(
-        _get_klines, lambda query: get_klines_weight(_parse_kline_limit(query))
+        _get_klines, lambda query: get_klines_weight(parse_kline_limit(query))
     ),
     "/fapi/v1/ticker/24hr": _Endpoint(
         partial(_format_one_or_all, _format_ticker), lambda query: 1 if "symbol" in query else 40
