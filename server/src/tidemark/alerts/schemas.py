@@ -62,6 +62,7 @@ class DeviceRecord(DeviceRegistration):
 
     registered_at: EpochMs
     updated_at: EpochMs
+    """When `settings` last changed."""
 
 
 class Alert(ApiModel):
@@ -83,6 +84,8 @@ class Alert(ApiModel):
 class AlertMatchRequest(ApiModel):
     settings: AlertSettings
     since: EpochMs
+    effective_at: EpochMs | None = None
+    """When `settings` took effect: the device record's `updatedAt`. Earlier events are ignored."""
     limit: int = Field(ge=0, le=500)
     """The most alerts to return; 0 asks only for `totalCount`."""
 
