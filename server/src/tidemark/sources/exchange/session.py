@@ -21,6 +21,8 @@ from tidemark.sources.exchange.types import (
 _ORIGIN = re.compile(r"^\w+://[^/]+")
 _RATE_LIMIT_STATUSES = (HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.IM_A_TEAPOT)
 _MAX_ERROR_LENGTH = 300
+# Without Retry-After, a pause lasts one window of the budget, up to this.
+_MAX_DEFAULT_PAUSE_SECONDS = 60
 
 
 def replace_origins(urls: Any, rest_url: str, websocket_url: str) -> Any:
@@ -75,7 +77,9 @@ class CcxtSession:
         try:
             return await getattr(self.exchange, method_name)(dict(parameters))
         except (ccxt.DDoSProtection, ccxt.RateLimitExceeded) as error:
-            raise RateLimitedError(budget.window_seconds) from error
+            raise RateLimitedError(
+                min(budget.window_seconds, _MAX_DEFAULT_PAUSE_SECONDS)
+            ) from error
         except ccxt.BadSymbol as error:
             market_id = parameters.get("symbol") or parameters.get("instId")
             raise UnknownSymbolError(str(market_id)) from error

@@ -1,6 +1,7 @@
 """Keeps one channel subscribed, and reports its gaps."""
 
 import asyncio
+import time
 from collections.abc import Callable, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -37,6 +38,8 @@ class StreamTiming:
     sparse_timeout_seconds: float = 60
     initial_backoff_seconds: float = 1
     max_backoff_seconds: float = 30
+    # A connection that ends sooner does not reset the backoff.
+    stable_uptime_seconds: float = 10
 
     def get_timeout_seconds(self, kind: StreamKind) -> float:
         is_sparse = kind in (StreamKind.SPOT_FILLS, StreamKind.LIQUIDATIONS)
@@ -91,9 +94,11 @@ class Subscriber:
                 await self._wakeup.wait()
                 self._wakeup.clear()
             await asyncio.sleep(connect_delay_seconds)
+            started_at = time.monotonic()
             reason = await self._run_connection()
             if reason is not None:
-                if self._is_live:
+                uptime_seconds = time.monotonic() - started_at
+                if self._is_live and uptime_seconds >= self._timing.stable_uptime_seconds:
                     delays = self._timing.generate_backoff_delays()
                 self.report_gap(reason)
                 await asyncio.sleep(next(delays))
