@@ -47,17 +47,19 @@ export function formatPrice(value: NumericValue, pricePrecision?: number): strin
   return formatNumber(value, pricePrecision ?? writtenPrecision);
 }
 
-/** Formats an amount to about three digits: `4.82M` and `467B`, or `482만` and `4,673억`. */
-export function formatCompact(value: NumericValue, language: Language): string {
+/** Formats an amount to about `digitCount` digits: `4.82M` and `467B`, or `482만` and `4,673억`. */
+export function formatCompact(value: NumericValue, language: Language, digitCount = 3): string {
   const decimal = parseDecimal(value);
   if (decimal === null) return MISSING_VALUE;
   // A Korean unit spans four digits. The unit follows the rounded value, so 999,999 is 1.00M.
-  const magnitude = decimal.abs().toSignificantDigits(language === 'ko' ? 4 : 3);
+  const magnitude = decimal
+    .abs()
+    .toSignificantDigits(Math.max(digitCount, language === 'ko' ? 4 : 3));
   const unit = COMPACT_UNITS[language].find(({ size }) => magnitude.gte(size));
   if (unit === undefined) return formatNumber(decimal.toDecimalPlaces(magnitude.gte(100) ? 0 : 2));
   const scaled = decimal.div(unit.size);
-  const integerDigitCount = scaled.toSignificantDigits(3).e + 1;
-  return formatNumber(scaled, Math.max(0, 3 - integerDigitCount)) + unit.suffix;
+  const integerDigitCount = scaled.toSignificantDigits(digitCount).e + 1;
+  return formatNumber(scaled, Math.max(0, digitCount - integerDigitCount)) + unit.suffix;
 }
 
 /** Formats a value that is already a percentage: 0.32 gives `0.32%`. */

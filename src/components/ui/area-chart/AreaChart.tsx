@@ -6,10 +6,13 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import type { ColorName } from '../../../styles/theme';
 import { normalizeValues } from '../../../utils/normalizeValues';
+import { BARE_CHART_PROPS, CHART_TOP_OFFSET } from './bareChart';
 
 interface AreaChartProps {
-  /** Evenly spaced values, oldest first. Fewer than two draw nothing. */
+  /** Oldest first. Fewer than two draw nothing. */
   values: readonly number[];
+  /** The horizontal position of each value, from 0 to 1. By default they are evenly spaced. */
+  positions?: readonly number[];
   height: number;
   /** The spoken summary of the chart. */
   label: string;
@@ -24,12 +27,10 @@ interface AreaChartProps {
 /** Space around the plot for the marker ring. */
 const PLOT_INSET = 6;
 
-/** gifted-charts draws its plot this far below its own top edge. */
-const LIBRARY_TOP_OFFSET = 10;
-
 /** A small line chart without axes that fills the width of its parent. */
 export const AreaChart = memo(function AreaChart({
   values,
+  positions = values.map((_, index) => index / (values.length - 1)),
   height,
   label,
   color = 'accent',
@@ -45,8 +46,8 @@ export const AreaChart = memo(function AreaChart({
   );
   const baselineElevation = baseline === undefined ? undefined : elevations.pop();
   const markerElevation = markerIndex === undefined ? undefined : elevations[markerIndex];
-  const step = (width - 2 * PLOT_INSET) / (values.length - 1);
-  const markerX = PLOT_INSET + (markerIndex ?? 0) * step;
+  const getX = (index: number) => PLOT_INSET + (positions[index] ?? 1) * (width - 2 * PLOT_INSET);
+  const markerX = getX(markerIndex ?? 0);
 
   return (
     <View
@@ -60,27 +61,23 @@ export const AreaChart = memo(function AreaChart({
         <>
           <View style={styles.plot}>
             <LineChart
+              {...BARE_CHART_PROPS}
               areaChart
-              data={elevations.map((value) => ({ value }))}
+              data={elevations.map((value, index) => ({
+                value,
+                spacing: getX(index + 1) - getX(index),
+              }))}
               width={width}
               height={height}
               maxValue={height}
-              spacing={step}
-              initialSpacing={PLOT_INSET}
-              endSpacing={0}
+              initialSpacing={getX(0)}
               color={colors[color]}
               thickness={1.5}
               startFillColor={colors[color]}
               endFillColor={colors[color]}
               startOpacity={0.25}
               endOpacity={0}
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              xAxisThickness={0}
-              hideAxesAndRules
-              hideYAxisText
               hideDataPoints
-              disableScroll
             />
           </View>
           <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
@@ -122,5 +119,5 @@ export const AreaChart = memo(function AreaChart({
 
 const styles = StyleSheet.create({
   chart: { overflow: 'hidden', pointerEvents: 'none' },
-  plot: { position: 'absolute', top: -LIBRARY_TOP_OFFSET, left: 0, right: 0 },
+  plot: { position: 'absolute', top: -CHART_TOP_OFFSET, left: 0, right: 0 },
 });

@@ -27,6 +27,7 @@ export const common = {
     demoData: 'Demo data',
   },
   loading: 'Loading',
+  liveRefused: 'Live updates are unavailable',
   asOf: 'as of {{time}}',
   about: 'About {{topic}}',
   change: { up: 'Up {{percent}}', down: 'Down {{percent}}', flat: 'Unchanged', missing: 'No data' },

@@ -24,6 +24,7 @@ export const common: Translation<typeof english> = {
     demoData: '데모 데이터',
   },
   loading: '불러오는 중',
+  liveRefused: '실시간 업데이트를 받을 수 없어요',
   asOf: '{{time}} 기준',
   about: '{{topic}} 설명',
   change: {

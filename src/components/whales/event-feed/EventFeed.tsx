@@ -1,0 +1,122 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useHeldItems } from '../../../hooks/useHeldItems';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useListInteraction } from '../../../hooks/useListInteraction';
+import type { LiveFeed } from '../../../hooks/useLiveFeed';
+import type { SourceKind } from '../../../services/api/types';
+import { spacing } from '../../../styles/tokens';
+import type { FeedItem } from '../../../utils/upsertFeedItem';
+import { DataStatusBanner } from '../../status/DataStatusBanner';
+import { RefusalBanner } from '../../status/RefusalBanner';
+import { Divider } from '../../ui/divider/Divider';
+import { ErrorState } from '../../ui/error-state/ErrorState';
+import { useRefreshControl } from '../../ui/refresh-control/useRefreshControl';
+import { CoinListSkeleton } from '../../ui/skeleton/CoinListSkeleton';
+import { FeedFooter } from './FeedFooter';
+import { NewItemsPill } from './NewItemsPill';
+
+interface EventFeedProps<Item> {
+  feed: LiveFeed<Item>;
+  /** Identifies the feed's filter; a change releases the held rows. */
+  filterKey: string;
+  sourceKinds: readonly SourceKind[];
+  /** Scrolls with the rows. */
+  header: ReactNode;
+  emptyState: ReactElement;
+  renderItem: ListRenderItem<Item>;
+  /** Refetches the data of `header` on a pull to refresh. */
+  refetchHeader: () => Promise<unknown>;
+}
+
+/** A list scrolled no further than this many points still follows new rows. */
+const FOLLOW_THRESHOLD = 8;
+
+/** A live, paged list. New rows wait behind a pill while the list is touched or scrolled. */
+export function EventFeed<Item extends FeedItem>({
+  feed,
+  filterKey,
+  sourceKinds,
+  header,
+  emptyState,
+  renderItem,
+  refetchHeader,
+}: EventFeedProps<Item>) {
+  const { items, query, refusal } = feed;
+  const isOnline = useIsOnline();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { isInteracting, interactionHandlers } = useListInteraction();
+  const { visibleItems, heldCount } = useHeldItems(items, isScrolled || isInteracting, filterKey);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), refetchHeader()]));
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
+  function showHeldItems() {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setIsScrolled(false);
+  }
+
+  function fetchOlderItems() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+  }
+
+  function renderPlaceholder() {
+    if (query.data !== undefined) return emptyState;
+    return query.isError ? (
+      <ErrorState isOffline={!isOnline} onRetry={query.refetch} />
+    ) : (
+      <CoinListSkeleton rowCount={8} />
+    );
+  }
+
+  return (
+    <>
+      <DataStatusBanner
+        query={{
+          dataUpdatedAt: query.dataUpdatedAt,
+          isError: query.isRefetchError,
+          refetch: query.refetch,
+        }}
+        sourceKinds={sourceKinds}
+        style={styles.banner}
+      />
+      <RefusalBanner refusal={refusal} style={styles.banner} />
+      <View style={styles.list}>
+        <FlashList
+          ref={listRef}
+          testID="event-feed"
+          data={visibleItems}
+          keyExtractor={({ id }) => id}
+          renderItem={renderItem}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={
+            <>
+              {header}
+              <Divider />
+            </>
+          }
+          ListEmptyComponent={renderPlaceholder()}
+          ListFooterComponent={items.length > 0 ? <FeedFooter query={query} /> : null}
+          onEndReached={fetchOlderItems}
+          onEndReachedThreshold={1}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > FOLLOW_THRESHOLD)
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          {...interactionHandlers}
+        />
+        {isScrolled && heldCount > 0 && <NewItemsPill count={heldCount} onPress={showHeldItems} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
+  list: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Liquidation, Market } from '../../../services/api/types';
+import { spacing } from '../../../styles/tokens';
+import { ConnectionBadge } from '../../status/ConnectionBadge';
+import { Chip } from '../../ui/chip/Chip';
+import { ChipRow } from '../../ui/chip/ChipRow';
+
+interface FeedFiltersProps<Filter> {
+  options: readonly Filter[];
+  /** Undefined selects "All". */
+  value: Filter | undefined;
+  onChange: (value: Filter | undefined) => void;
+}
+
+export function FeedFilters<Filter extends Market | Liquidation['side']>({
+  options,
+  value,
+  onChange,
+}: FeedFiltersProps<Filter>) {
+  const { t } = useTranslation('whales');
+
+  return (
+    <View style={styles.filters}>
+      <ChipRow trailing={<ConnectionBadge />}>
+        {[undefined, ...options].map((option) => {
+          const name: Market | Liquidation['side'] | 'all' = option ?? 'all';
+          return (
+            <Chip
+              key={name}
+              label={t(`filters.${name}`)}
+              isSelected={option === value}
+              onPress={() => onChange(option)}
+            />
+          );
+        })}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingVertical: spacing.xxs } });

@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WhaleTrade } from '../../../services/api/types';
+import { formatChange, formatCurrency, formatPrice } from '../../../utils/formatNumber';
+import { Text } from '../../ui/text/Text';
+import { EventRow } from '../event-row/EventRow';
+import { MarketTag } from '../market-tag/MarketTag';
+import { LABEL_TONES } from '../whaleTones';
+
+interface WhaleRowProps {
+  trade: WhaleTrade;
+  onPress: (trade: WhaleTrade) => void;
+}
+
+export const WhaleRow = memo(function WhaleRow({ trade, onPress }: WhaleRowProps) {
+  const { t } = useTranslation('whales');
+
+  function getDetail(): string {
+    if (trade.market === 'spot')
+      return t('row.atPrice', { price: formatCurrency(formatPrice(trade.price)) });
+    if (trade.isPending) return t('row.oiPending');
+    if (trade.oiDelta === null) return t('row.oiUnconfirmed');
+    return t('row.oiChange', { change: formatChange(trade.oiDelta) });
+  }
+  const detail = getDetail();
+
+  return (
+    <EventRow
+      testID={`whale-row-${trade.id}`}
+      event={trade}
+      label={t(`labels.${trade.label}`)}
+      tone={LABEL_TONES[trade.label]}
+      description={`${t(`filters.${trade.market}`)}, ${detail}`}
+      onPress={() => onPress(trade)}
+    >
+      <MarketTag market={trade.market} />
+      <Text variant="caption" color={trade.isPending ? 'warning' : 'textMuted'}>
+        {detail}
+      </Text>
+    </EventRow>
+  );
+});

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { createPersistedStore } from '../services/storage/createPersistedStore';
+
+const watchlistSchema = z.object({ symbols: z.array(z.string()) });
+
+const initialState: z.infer<typeof watchlistSchema> = { symbols: [] };
+
+/** The starred symbols. They are stored on the device and never sent to the server. */
+export const useWatchlist = createPersistedStore({
+  name: 'watchlist',
+  version: 1,
+  schema: watchlistSchema,
+  initialState,
+});
+
+export function useIsWatched(symbol: string): boolean {
+  return useWatchlist(({ symbols }) => symbols.includes(symbol));
+}
+
+export function toggleWatchlistSymbol(symbol: string): void {
+  useWatchlist.setState(({ symbols }) => ({
+    symbols: symbols.includes(symbol)
+      ? symbols.filter((other) => other !== symbol)
+      : [...symbols, symbol],
+  }));
+}
