@@ -1,6 +1,6 @@
 """Builds the `Runtime` of a process."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable, Mapping
 from contextlib import asynccontextmanager
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -9,11 +9,14 @@ from tidemark.core.celery import CeleryTaskQueue, create_celery
 from tidemark.core.clock import Clock
 from tidemark.core.config import Settings
 from tidemark.core.database import create_database_engine
-from tidemark.core.redis import create_redis
+from tidemark.core.redis import NamespacedRedis, create_redis
+from tidemark.push.sender import Platform, PushSender
 from tidemark.realtime.publisher import EventPublisher
 from tidemark.runtime import Runtime
 from tidemark.sources.config import load_sources
 from tidemark.task_registry import TASK_QUEUES
+
+PushSenderFactory = Callable[[NamespacedRedis, Clock], Mapping[Platform, PushSender]]
 
 
 @asynccontextmanager

@@ -4,13 +4,18 @@ import asyncio
 from collections.abc import Mapping
 
 import structlog
-from celery import Celery
+from celery import Celery, signals
 from kombu.exceptions import OperationalError
 
 from tidemark.core.config import Settings
 from tidemark.core.task_queue import QueueName, TaskArgument
 
 logger = structlog.get_logger(__name__)
+
+
+@signals.setup_logging.connect
+def _keep_logging_configuration(**_: object) -> None:
+    """Celery leaves logging alone when this signal has a receiver."""
 
 
 def create_celery(settings: Settings, task_queues: Mapping[str, QueueName]) -> Celery:
@@ -30,7 +35,6 @@ def create_celery(settings: Settings, task_queues: Mapping[str, QueueName]) -> C
         worker_prefetch_multiplier=1,
         worker_cancel_long_running_tasks_on_connection_loss=False,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
     )
     return celery

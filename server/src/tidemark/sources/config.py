@@ -12,7 +12,6 @@ from tidemark.sources.descriptor import SourceDescriptor, SourceKind
 from tidemark.sources.documents.calendar_config import CalendarSources
 from tidemark.sources.documents.config import (
     ConfigModel,
-    DocumentSource,
     MarketCapSource,
     NewsSource,
     SummarySources,
@@ -45,15 +44,12 @@ class SourcesConfig(ConfigModel):
         return feeds
 
     def list_descriptors(self) -> list[SourceDescriptor]:
-        documents: dict[SourceKind, DocumentSource | None] = {
-            "marketCaps": self.market_caps,
-            "fearGreed": self.summary.fear_greed,
-            "dominance": self.summary.dominance,
-            "krwRate": self.summary.krw_rate,
-        }
+        summary = self.summary.get_configured_sources()
+        market_caps = [self.market_caps] if self.market_caps else []
         return [
             *self._list_exchange_descriptors(),
-            *(source.build_descriptor(kind, kind) for kind, source in documents.items() if source),
+            *(source.build_descriptor("marketCaps", "marketCaps") for source in market_caps),
+            *(source.build_descriptor(kind, kind) for kind, source in summary.items()),
             *self.calendar.list_descriptors(),
             *(feed.build_descriptor(feed.id, "news") for feed in self.news),
         ]

@@ -82,10 +82,21 @@ class KrwRateSource(DocumentSource):
     price: JmesPath
 
 
+SummarySource = FearGreedSource | DominanceSource | KrwRateSource
+
+
 class SummarySources(ConfigModel):
     fear_greed: FearGreedSource | None = None
     dominance: DominanceSource | None = None
     krw_rate: KrwRateSource | None = None
+
+    def get_configured_sources(self) -> dict[SourceKind, SummarySource]:
+        sources: dict[SourceKind, SummarySource | None] = {
+            "fearGreed": self.fear_greed,
+            "dominance": self.dominance,
+            "krwRate": self.krw_rate,
+        }
+        return {kind: source for kind, source in sources.items() if source}
 
 
 class NewsSource(DocumentSource):

@@ -1,0 +1,22 @@
+"""Serves the stand-ins. `dev.stack` starts this process."""
+
+import os
+from pathlib import Path
+
+import typer
+from aiohttp import web
+
+from dev.clock import AdvanceableClock
+from dev.upstream.app import create_upstream_app
+from dev.upstream.exchange import ExchangeOptions
+
+
+def serve_upstream(host: str, port: int, symbol_count: int, ambient_events: bool = True) -> None:
+    clock = AdvanceableClock(Path(os.environ["DEV_CLOCK_FILE"]))
+    options = ExchangeOptions(symbol_count=symbol_count, has_ambient_events=ambient_events)
+    app = create_upstream_app(clock, options)
+    web.run_app(app, host=host, port=port, print=None, access_log=None, shutdown_timeout=1)
+
+
+if __name__ == "__main__":
+    typer.run(serve_upstream)

@@ -1,0 +1,88 @@
+import asyncio
+
+import pytest
+from aiohttp import web
+
+from tidemark.sources.documents.errors import SourceError
+from tidemark.sources.documents.fetcher import (
+    MAX_DOCUMENT_BYTES,
+    DocumentFetcher,
+    parse_retry_after_ms,
+)
+
+
+@pytest.fixture
+def serve_handler(serve_app):
+    async def start_server(handler):
+        app = web.Application()
+        app.router.add_get("/", handler)
+        return await serve_app(app)
+
+    return start_server
+
+
+async def test_unchanged_document_is_served_from_the_cache(documents, serve_handler):
+    statuses = []
+
+    async def respond(request):
+        statuses.append(304 if request.headers.get("If-None-Match") == '"1"' else 200)
+        return web.Response(status=statuses[-1], text="body", headers={"ETag": '"1"'})
+
+    url = await serve_handler(respond)
+    bodies = [(await documents.fetch(url, {})).body for _ in range(2)]
+
+    assert (statuses, bodies) == ([200, 304], [b"body", b"body"])
+
+
+async def test_environment_variables_reach_the_url_and_headers(documents, serve_handler):
+    async def respond(request):
+        return web.Response(text=f"{request.query['key']} {request.headers['X-Key']}")
+
+    url = await serve_handler(respond)
+    document = await documents.fetch(url + "/?key=${TEST_API_KEY}", {"X-Key": "${TEST_API_KEY}"})
+
+    assert document.body == b"secret-key secret-key"
+
+
+async def test_missing_environment_variable_is_named(documents):
+    with pytest.raises(SourceError, match="OTHER_KEY is not set"):
+        await documents.fetch("http://127.0.0.1/?key=${OTHER_KEY}", {})
+
+
+async def test_error_status_carries_retry_after_and_no_key(documents, serve_handler):
+    async def respond(_):
+        return web.Response(status=429, headers={"Retry-After": "120"})
+
+    url = await serve_handler(respond)
+    with pytest.raises(SourceError) as error:
+        await documents.fetch(url + "/?key=${TEST_API_KEY}", {})
+
+    assert (str(error.value), error.value.retry_after_ms) == ("HTTP status 429", 120_000)
+
+
+async def test_size_limit_applies_after_decompression(documents, serve_handler):
+    async def respond(_):
+        response = web.Response(body=bytes(MAX_DOCUMENT_BYTES + 1))
+        response.enable_compression()
+        return response
+
+    with pytest.raises(SourceError, match="exceeds"):
+        await documents.fetch(await serve_handler(respond), {})
+
+
+async def test_stalled_response_times_out(redis, clock, serve_handler):
+    async def respond(_):
+        await asyncio.Event().wait()
+
+    fetcher = DocumentFetcher(redis, clock, {}, timeout_seconds=0.05)
+    with pytest.raises(SourceError, match="no complete response"):
+        await fetcher.fetch(await serve_handler(respond), {})
+    await fetcher.close()
+
+
+@pytest.mark.parametrize(
+    ("header", "expected_ms"),
+    [("30", 30_000), ("Thu, 01 Jan 1970 00:01:00 GMT", 60_000), ("later", 0), ("-5", 0)],
+)
+def test_retry_after_is_read_as_seconds_or_a_date(header, expected_ms):
+    assert parse_retry_after_ms(header, now_ms=0) == expected_ms
