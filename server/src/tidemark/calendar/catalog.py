@@ -5,8 +5,13 @@ from decimal import Decimal
 from typing import Literal
 
 from tidemark.calendar.schemas import IndicatorBasis, IndicatorCode, IndicatorUnit
+from tidemark.core.clock import DAY_MS
 
 Frequency = Literal["daily", "weekly", "monthly", "quarterly"]
+
+HISTORY_RELEASE_COUNT = 12
+# Covers 12 releases of every indicator, and the year that precedes them for `yearOnYear`.
+HISTORY_DURATION_MS = 3 * 365 * DAY_MS
 
 _UNIT_SUFFIXES: dict[IndicatorUnit, str] = {"percent": "%", "thousands": "K", "millions": "M"}
 _UNIT_SIZES: dict[IndicatorUnit, int] = {"thousands": 1_000, "millions": 1_000_000}
@@ -25,6 +30,8 @@ class IndicatorDefinition:
     decimal_places: int = 1
     divisor: int = 1
     """Converts the unit of the series to `unit`."""
+    estimate_count: int = 1
+    """The count of releases for one reference period."""
 
     def get_name(self, language: str) -> str:
         return self.korean_name if language == "ko" else self.english_name
@@ -72,7 +79,9 @@ _DEFINITIONS = (
         decimal_places=0,
         divisor=1_000,
     ),
-    IndicatorDefinition("gdp", "GDP", "GDP 성장률", "annualised", frequency="quarterly"),
+    IndicatorDefinition(
+        "gdp", "GDP", "GDP 성장률", "annualised", frequency="quarterly", estimate_count=3
+    ),
     IndicatorDefinition(
         "fomc", "FOMC rate decision", "FOMC 금리 결정", "level", frequency="daily", decimal_places=2
     ),

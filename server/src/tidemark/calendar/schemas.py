@@ -1,24 +1,8 @@
 from typing import Literal
 
 from tidemark.core.schemas import ApiModel, DecimalString, EpochMs
+from tidemark.sources.documents.calendar_config import IndicatorCode as IndicatorCode
 
-IndicatorCode = Literal[
-    "cpi",
-    "coreCpi",
-    "ppi",
-    "corePpi",
-    "pce",
-    "corePce",
-    "averageHourlyEarnings",
-    "retailSales",
-    "industrialProduction",
-    "nonfarmPayrolls",
-    "unemploymentRate",
-    "jolts",
-    "initialClaims",
-    "gdp",
-    "fomc",
-]
 IndicatorUnit = Literal["percent", "thousands", "millions"]
 IndicatorBasis = Literal["yearOnYear", "monthOnMonth", "annualised", "change", "level"]
 
