@@ -1,0 +1,39 @@
+"""Each symbol's last 1-minute candles in Redis: written by ingest, read by the API processes."""
+
+from collections.abc import Collection, Mapping
+
+from pydantic import TypeAdapter
+
+from tidemark.core.redis import NamespacedRedis
+from tidemark.sources.exchange.types import Candle
+
+RECENT_MINUTE_COUNT = 3
+
+_TTL_SECONDS = 60 * RECENT_MINUTE_COUNT
+_CANDLE_LIST = TypeAdapter(list[Candle])
+
+
+def _build_key(redis: NamespacedRedis, symbol: str) -> str:
+    return redis.build_key("recent-minutes", symbol)
+
+
+async def save_recent_minutes(
+    redis: NamespacedRedis, minutes_by_symbol: Mapping[str, list[Candle]]
+) -> None:
+    async with redis.client.pipeline(transaction=False) as pipeline:
+        for symbol, minutes in minutes_by_symbol.items():
+            pipeline.set(
+                _build_key(redis, symbol), _CANDLE_LIST.dump_json(minutes), ex=_TTL_SECONDS
+            )
+        await pipeline.execute()
+
+
+async def read_recent_minutes(
+    redis: NamespacedRedis, symbols: Collection[str]
+) -> dict[str, list[Candle]]:
+    """Return each symbol's candles, oldest first. The list is empty while nothing is streamed."""
+    values = await redis.client.mget([_build_key(redis, symbol) for symbol in symbols])
+    return {
+        symbol: _CANDLE_LIST.validate_json(value) if value else []
+        for symbol, value in zip(symbols, values, strict=True)
+    }
