@@ -1,12 +1,22 @@
+from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from tidemark.core.pagination import DEFAULT_PAGE_SIZE, PageSize
+from tidemark.core.errors import ApiError, UnknownSymbolError
+from tidemark.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize, parse_cursor, split_page
 from tidemark.core.schemas import Page, Symbol
 from tidemark.core.trading import Market, PositionSide
+from tidemark.markets.repository import get_instrument
+from tidemark.markets.schemas import OpenInterestPoint
+from tidemark.markets.thresholds import OPEN_INTEREST_WINDOW_MS, get_whale_threshold_usd
 from tidemark.runtime import RuntimeDependency
+from tidemark.whales import repository
+from tidemark.whales.classification import find_open_interest
 from tidemark.whales.schemas import Liquidation, NotionalTotals, WhaleTrade, WhaleTradeDetail
+from tidemark.whales.service import list_trade_samples
+from tidemark.whales.totals import list_window_totals
 
 router = APIRouter(tags=["whales"])
 
@@ -19,7 +29,14 @@ async def list_whale_trades(
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[WhaleTrade]:
-    raise NotImplementedError
+    position = parse_cursor(cursor)
+    async with runtime.sessions() as session:
+        await _validate_symbol(session, symbol)
+        rows = await repository.list_whale_trades(
+            session, market=market, symbol=symbol, cursor=position, limit=limit + 1
+        )
+    rows, next_cursor = split_page(rows, limit, lambda row: Cursor(row.time, row.id))
+    return Page(items=[WhaleTrade.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
 @router.get("/whale-trades/{id}")
@@ -27,7 +44,25 @@ async def get_whale_trade(
     runtime: RuntimeDependency,
     trade_id: Annotated[str, Path(alias="id", pattern=r"^[0-9A-Za-z-]{1,64}$")],
 ) -> WhaleTradeDetail:
-    raise NotImplementedError
+    async with runtime.sessions() as session:
+        row = await repository.get_whale_trade(session, trade_id)
+        if row is None:
+            raise ApiError(
+                HTTPStatus.NOT_FOUND, "unknown_trade", f"no whale trade has the id {trade_id!r}"
+            )
+        if row.is_pending:
+            samples = await list_trade_samples(session, row)
+            before = find_open_interest(samples, row.time - OPEN_INTEREST_WINDOW_MS)
+        else:
+            samples = list(map(OpenInterestPoint.model_validate, row.open_interest_samples))
+            before = row.open_interest_before
+    return WhaleTradeDetail(
+        trade=WhaleTrade.model_validate(row),
+        threshold_usd=get_whale_threshold_usd(row.symbol),
+        open_interest_before=before,
+        open_interest_after=row.open_interest_after,
+        open_interest_samples=samples,
+    )
 
 
 @router.get("/liquidations")
@@ -40,7 +75,14 @@ async def list_liquidations(
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[Liquidation]:
     """With `isLarge`, only liquidations that reach the symbol's whale threshold."""
-    raise NotImplementedError
+    position = parse_cursor(cursor)
+    async with runtime.sessions() as session:
+        await _validate_symbol(session, symbol)
+        rows = await repository.list_liquidations(
+            session, side=side, symbol=symbol, is_large=is_large, cursor=position, limit=limit + 1
+        )
+    rows, next_cursor = split_page(rows, limit, lambda row: Cursor(row.time, row.id))
+    return Page(items=[Liquidation.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
 @router.get("/notional-totals")
@@ -48,4 +90,12 @@ async def list_notional_totals(
     runtime: RuntimeDependency, symbol: Symbol | None = None
 ) -> Page[NotionalTotals]:
     """One item for each window."""
-    raise NotImplementedError
+    async with runtime.sessions() as session:
+        await _validate_symbol(session, symbol)
+        items = await list_window_totals(session, symbol, runtime.clock.get_time_ms())
+    return Page(items=items, next_cursor=None)
+
+
+async def _validate_symbol(session: AsyncSession, symbol: str | None) -> None:
+    if symbol is not None and await get_instrument(session, symbol) is None:
+        raise UnknownSymbolError(symbol)
