@@ -8,6 +8,7 @@ import { App } from './App';
 import { InvalidServerUrlPage } from './src/pages/InvalidServerUrlPage';
 import { createApiClient } from './src/services/api/client';
 import { parseServerUrl } from './src/services/api/serverUrl';
+import { ExpoPushGateway } from './src/services/push/ExpoPushGateway';
 import { createServices, type WebViewComponent } from './src/services/services';
 import { createSocket } from './src/services/socket/socket';
 
@@ -21,6 +22,7 @@ if (serverUrl === null) {
     serverUrl,
     api,
     socket: createSocket(serverUrl),
+    pushGateway: new ExpoPushGateway(api),
     WebView: WebView as WebViewComponent,
   });
   void preventAutoHideAsync();

@@ -1,3 +1,5 @@
+import { FakePushGateway } from '../dev/push/FakePushGateway';
+import { FakePushSystem } from '../dev/push/FakePushSystem';
 import { createApiClient } from '../src/services/api/client';
 import { createServices } from '../src/services/services';
 import { isDeviceOnline } from './device';
@@ -10,10 +12,15 @@ const SERVER_URL = 'https://tidemark.test';
 export interface Fakes {
   api?: FakeApi;
   socket?: FakeSocket;
+  pushSystem?: FakePushSystem;
 }
 
 /** Builds the production services on top of fake adapters. */
-export function createTestServices({ api = new FakeApi(), socket = new FakeSocket() }: Fakes = {}) {
+export function createTestServices({
+  api = new FakeApi(),
+  socket = new FakeSocket(),
+  pushSystem = new FakePushSystem(),
+}: Fakes = {}) {
   const apiClient = createApiClient(SERVER_URL, (request, init) =>
     isDeviceOnline()
       ? api.fetch(request, init)
@@ -23,6 +30,7 @@ export function createTestServices({ api = new FakeApi(), socket = new FakeSocke
     serverUrl: SERVER_URL,
     api: apiClient,
     socket,
+    pushGateway: new FakePushGateway(apiClient, pushSystem),
     WebView: FakeWebView,
   });
 
@@ -33,5 +41,5 @@ export function createTestServices({ api = new FakeApi(), socket = new FakeSocke
     mutations: { ...defaults.mutations, gcTime: Infinity },
   });
 
-  return { services, api, socket };
+  return { services, api, socket, pushSystem };
 }

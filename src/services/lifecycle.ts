@@ -5,7 +5,11 @@ import { AppState } from 'react-native';
 import type { Services } from './services';
 
 /** Ties the services to the app's state and the network. Returns the function that stops them. */
-export function startServices({ liveConnection, queryPersister }: Services): () => void {
+export function startServices({
+  deviceSync,
+  liveConnection,
+  queryPersister,
+}: Services): () => void {
   // NetInfo's reachability probe would contact a third-party host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -26,8 +30,10 @@ export function startServices({ liveConnection, queryPersister }: Services): () 
     updateConnection();
   });
   updateConnection();
+  const stopSyncing = deviceSync.start();
 
   return () => {
+    stopSyncing();
     appStateSubscription.remove();
     stopWatchingNetwork();
     stopPersisting();

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getRetryDelayMs } from '../../utils/backoff';
 import type { ErrorBody, Subscription } from '../api/types';
 import { LIVE_EVENT_NAMES, type LiveEventHandlers, type LiveEvents, type Socket } from './socket';
 
@@ -17,8 +18,6 @@ interface Channel {
   refusal: ErrorBody | null;
 }
 
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 const TOPIC_BY_EVENT: Record<keyof LiveEventHandlers, string | null> = {
   ticker: 'tickers',
   whale: 'whales',
@@ -51,7 +50,6 @@ export class LiveConnection {
     socket.on('connect', () => this.handleConnect());
     socket.on('connect_error', () => this.scheduleRetry());
     socket.on('disconnect', () => this.scheduleRetry());
-    socket.on('probe', (acknowledge: () => void) => acknowledge());
     for (const name of LIVE_EVENT_NAMES) {
       socket.on(name, (payload: LiveEvents[typeof name]) => this.dispatchEvent(name, payload));
     }
@@ -120,7 +118,7 @@ export class LiveConnection {
 
   private scheduleRetry(): void {
     if (!this.isStarted) return;
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    const delayMs = getRetryDelayMs(this.failureCount);
     this.failureCount += 1;
     this.hasMissedEvents = true;
     this.statusStore.setState('reconnecting');

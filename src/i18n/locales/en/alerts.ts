@@ -1,3 +1,52 @@
 export const alerts = {
   title: 'Alerts',
+  unread: 'Unread',
+  unreadCount: '{{unreadCount}} unread',
+  empty: {
+    title: 'No alerts yet.',
+    offMessage: 'Turn alerts on to see whale trades, liquidations and price moves here.',
+    onMessage: 'Alerts are on. Whale trades, liquidations and price moves will appear here.',
+    action: 'Set up alerts',
+  },
+  clear: {
+    action: 'Clear all',
+    title: 'Clear all alerts?',
+    message: 'This removes the alert history from this phone. Your alert settings stay the same.',
+    confirm: 'Clear history',
+  },
+  incomplete: {
+    title: 'Couldn’t check for missed alerts',
+    message: 'Showing alerts as of {{time}}',
+  },
+  channels: { alerts: 'Alerts', silent: 'Summaries and quiet hours' },
+  blocked: {
+    title: 'Notifications are blocked',
+    message: 'Allow them for Tidemark in your phone’s settings, then turn alerts on again.',
+    action: 'Open system settings',
+  },
+  enableError: {
+    title: 'Couldn’t turn alerts on',
+    failed: 'The server couldn’t be reached. Check your connection and try again.',
+    unavailable: 'This phone or this build of the app can’t receive push notifications right now.',
+  },
+  sheet: {
+    nextRelease: 'Next release: {{time}}',
+    noNextRelease: 'The next release isn’t scheduled yet',
+    switchLabel: 'Alerts for this indicator',
+    leadsTitle: 'Notify me',
+    leads: {
+      lead0: 'At release',
+      lead15: '15 min before',
+      lead60: '1 h before',
+      lead1440: '24 h before',
+    },
+    fromNextRelease: 'From the next release',
+    resultNote: 'A result alert follows when the value is published.',
+    resultOnlyNote: 'With no time selected, you only get the result alert.',
+    alertsOffTitle: 'Push alerts are off',
+    alertsOffMessage: 'Your choice stays on this phone until you turn them on.',
+    turnOn: 'Turn on',
+    saveFailedTitle: 'Couldn’t save the alert',
+    saveFailedMessage: 'Your previous settings still apply. Try again in a moment.',
+  },
 } as const;

@@ -1,0 +1,64 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppNavigation } from '../../navigation/routes';
+import { radii, spacing } from '../../styles/tokens';
+import { DataStatusBanner } from '../status/DataStatusBanner';
+import { ErrorState } from '../ui/error-state/ErrorState';
+import { Screen } from '../ui/screen/Screen';
+import { Skeleton, SkeletonGroup } from '../ui/skeleton/Skeleton';
+import { StackHeader } from '../ui/stack-header/StackHeader';
+
+const SKELETON_HEIGHTS = [96, 168, 120];
+
+export function SettingsSubpage({ title, children }: { title: string; children: ReactNode }) {
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <StackHeader title={title} onBack={() => navigation.goBack()} />
+      {/* `tabIndex` lets a hardware keyboard scroll a page that has no controls. */}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+interface QueryContentProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the data of `query`, or its loading or error state. */
+export function QueryContent<Data>({ query, children }: QueryContentProps<Data>) {
+  const isOnline = useIsOnline();
+
+  if (query.data !== undefined) {
+    return (
+      <>
+        <DataStatusBanner query={query} />
+        {children(query.data)}
+      </>
+    );
+  }
+  if (query.isError) return <ErrorState isOffline={!isOnline} onRetry={query.refetch} />;
+  return (
+    <SkeletonGroup style={styles.skeletons}>
+      {SKELETON_HEIGHTS.map((height) => (
+        <Skeleton key={height} height={height} radius={radii.md} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xl,
+  },
+  skeletons: { gap: spacing.xs },
+});

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { createPersistedStore } from '../storage/createPersistedStore';
+import { alertSettingsSchema } from './alertPreferences';
+
+const registrationSchema = z.object({
+  token: z.string(),
+  /** The settings that the server last confirmed. */
+  settings: alertSettingsSchema,
+  /** The server time since which `settings` apply. */
+  effectiveAt: z.number(),
+  /** The server time up to which missed alerts have been recovered. */
+  recoveredUntil: z.number(),
+});
+
+export type Registration = z.infer<typeof registrationSchema>;
+
+export const useDeviceState = createPersistedStore({
+  name: 'device',
+  version: 1,
+  schema: z.object({
+    /** Null while the master switch is off. */
+    registration: registrationSchema.nullable(),
+    /** Tokens whose record may still exist on the server and must be deleted. */
+    tokensToDelete: z.array(z.string()),
+    /** Whether the user denied or revoked the notification permission. */
+    isBlocked: z.boolean(),
+  }),
+  initialState: { registration: null, tokensToDelete: [], isBlocked: false },
+});
+
+export function getRegistration(): Registration | null {
+  return useDeviceState.getState().registration;
+}
+
+/** Does nothing if alerts were switched off in the meantime. */
+export function updateRegistration(changes: Partial<Registration>): void {
+  const registration = getRegistration();
+  if (registration) useDeviceState.setState({ registration: { ...registration, ...changes } });
+}
+
+/** Replaces the registration, and queues the token of the previous one for deletion. */
+export function replaceRegistration(registration: Registration | null): void {
+  useDeviceState.setState((state) => ({
+    registration,
+    tokensToDelete: [
+      ...state.tokensToDelete,
+      ...(state.registration ? [state.registration.token] : []),
+    ].filter((token) => token !== registration?.token),
+  }));
+}
+
+export function queueTokenDeletion(token: string): void {
+  useDeviceState.setState(({ tokensToDelete }) => ({
+    tokensToDelete: [...new Set([...tokensToDelete, token])],
+  }));
+}
+
+export function confirmTokenDeletion(token: string): void {
+  useDeviceState.setState(({ tokensToDelete }) => ({
+    tokensToDelete: tokensToDelete.filter((other) => other !== token),
+  }));
+}
+
+export function useAreAlertsOn(): boolean {
+  return useDeviceState(({ registration }) => registration !== null);
+}
