@@ -143,6 +143,12 @@ async def test_start_up_outage_is_one_gap(server, start_stream, listener):
     assert listener.states[FILLS] == ["disconnected", "live"]
 
 
+async def test_server_ping_is_not_a_record(fill_peer, listener):
+    await send_messages(fill_peer, [])
+
+    assert listener.states[FILLS] == []
+
+
 async def test_refused_handshakes_are_retried(server, fill_peer, listener):
     server.is_available = False
     server.requests.clear()
@@ -165,6 +171,15 @@ async def test_acknowledged_but_silent_kind_is_stale_and_reconnects(server, star
 
     assert listener.states[FILLS] == ["stale"]
     assert listener.states[StreamKind.LIQUIDATIONS] == ["live"]
+
+
+async def test_liquidation_connection_without_any_frame_is_stale(start_stream, listener):
+    timing = replace(FAST_TIMING, sparse_timeout_seconds=0.1)
+    await start_stream("binance", ["BTCUSDT"], timing=timing)
+
+    await wait_until(lambda: "stale" in listener.states[StreamKind.LIQUIDATIONS])
+
+    assert listener.states[FILLS] == []
 
 
 async def test_symbol_change_keeps_the_connection(server, start_stream, listener):

@@ -124,7 +124,7 @@ class Subscriber:
         """Apply changes of the mappings; raise when the connection fails or falls silent."""
         timing = self._timing
         subscribed_ids: set[str] = set()
-        last_message_at = None
+        previous_frame_count = 0
         previous_check_time = self._clock.get_time_ms()
         # Summed from check intervals, so that a blocked event loop does not count as silence.
         silent_seconds = 0.0
@@ -137,7 +137,7 @@ class Subscriber:
                 async with asyncio.timeout(timing.check_interval_seconds):
                     await self._wakeup.wait()
 
-            has_new_frames = connection.last_message_at != last_message_at
+            has_new_frames = connection.frame_count > previous_frame_count
             if self._has_new_records or (has_new_frames and not self._expects_records):
                 silent_seconds = 0
                 self._complete_until = previous_check_time
@@ -145,7 +145,7 @@ class Subscriber:
                 silent_seconds += timing.check_interval_seconds
             if silent_seconds >= timing.get_timeout_seconds(self._channel.kind):
                 raise TimeoutError
-            last_message_at = connection.last_message_at
+            previous_frame_count = connection.frame_count
             previous_check_time = self._clock.get_time_ms()
             self._has_new_records = self._has_logged_error = False
 
@@ -163,7 +163,7 @@ class Subscriber:
         return market_ids
 
     def _handle_frame(self, frame: str | bytes) -> None:
-        # An exception that reached ccxt would silently end the connection's receive loop.
+        # An exception that escaped would silently end the connection's receive loop.
         try:
             if frame == "pong":
                 return
