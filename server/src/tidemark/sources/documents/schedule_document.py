@@ -34,8 +34,7 @@ def read_json_events(body: bytes, dates_expression: str) -> list[ScheduleEvent]:
 def read_icalendar_events(body: bytes) -> list[ScheduleEvent]:
     """Return the events that are not cancelled. A calendar without events is an error."""
     try:
-        # Decoded first: the library treats some single-line strings as file paths.
-        components = Calendar.from_ical(body.decode("utf-8-sig", "replace") + "\n").events
+        components = Calendar.from_ical(body).events
         events = [
             ScheduleEvent(component.start, str(component.get("SUMMARY", "")).strip())
             for component in components

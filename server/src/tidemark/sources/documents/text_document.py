@@ -1,12 +1,11 @@
 """Reads one number from a text or HTML document with a regular expression."""
 
-import html
 import re
 from decimal import Decimal
 
 from tidemark.sources.documents.errors import SourceError
+from tidemark.sources.documents.html_text import extract_text
 
-_TAG = re.compile(r"<[^<>]*>")
 _TYPOGRAPHIC_HYPHEN = re.compile("[\u2010-\u2013\u2212]")
 _DECIMAL = re.compile(r"-?\d{1,15}(\.\d{1,15})?")
 _FRACTION = re.compile(r"(?:(\d{1,15})[- ])?(\d{1,3})/([1-9]\d{0,2})")
@@ -27,7 +26,7 @@ def read_number(body: bytes, pattern: re.Pattern[str]) -> Decimal:
 
     The text has no tags or entities, single spaces, and `-` for every kind of hyphen.
     """
-    text = html.unescape(_TAG.sub(" ", body.decode(errors="replace")))
+    text = extract_text(body.decode(errors="replace"))
     match = pattern.search(_TYPOGRAPHIC_HYPHEN.sub("-", " ".join(text.split())))
     if match is None:
         raise SourceError("the pattern matches nothing in the response")
