@@ -1,6 +1,9 @@
-from typing import Annotated, Literal
+from collections.abc import Hashable, Sequence
+from functools import cache
+from typing import Annotated, Literal, Self
+from zoneinfo import available_timezones
 
-from pydantic import Field
+from pydantic import Field, field_validator, model_validator
 
 from tidemark.calendar.schemas import IndicatorCode
 from tidemark.core.schemas import ApiModel, EpochMs, Symbol
@@ -11,6 +14,13 @@ AlertType = MarketAlertType | Literal["indicatorReminder", "indicatorResult", "s
 Language = Literal["en", "ko"]
 GroupingMinutes = Literal[0, 15, 60, 240]
 MinuteOfDay = Annotated[int, Field(ge=0, lt=24 * 60)]
+
+_get_time_zone_names = cache(available_timezones)
+
+
+def _reject_duplicates(field_name: str, values: Sequence[Hashable]) -> None:
+    if len(set(values)) < len(values):
+        raise ValueError(f"{field_name} holds a duplicate")
 
 
 class AlertTypeToggles(ApiModel):
@@ -50,6 +60,23 @@ class AlertSettings(ApiModel):
     grouping_minutes: GroupingMinutes
     """0 turns grouping off."""
     indicator_alerts: list[IndicatorAlert] = Field(max_length=15)
+
+    @field_validator("time_zone")
+    @classmethod
+    def _validate_time_zone(cls, name: str) -> str:
+        if name not in _get_time_zone_names():
+            raise ValueError("not an IANA time zone name")
+        return name
+
+    @model_validator(mode="after")
+    def _validate_uniqueness(self) -> Self:
+        _reject_duplicates("symbols", self.symbols or [])
+        _reject_duplicates(
+            "indicatorAlerts", [alert.indicator_code for alert in self.indicator_alerts]
+        )
+        for alert in self.indicator_alerts:
+            _reject_duplicates("leads", alert.leads)
+        return self
 
 
 class DeviceRegistration(ApiModel):

@@ -2,18 +2,22 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tidemark.core.clock import MINUTE_MS, Clock
-from tidemark.events.models import EventRow
+from tidemark.core.clock import DAY_MS, MINUTE_MS, Clock
+from tidemark.events.models import EventLogSealRow, EventRow
 from tidemark.events.schemas import AlertableEvent
 
 DISPATCH_TASK_NAME = "alerts.dispatch"
 """Enqueue this task after committing an append, so that delivery starts at once."""
 
 MAX_EVENT_AGE_MS = 10 * MINUTE_MS
+EVENT_RETENTION_MS = 7 * DAY_MS
+
+_LAST_APPENDED_AT = select(func.max(EventRow.appended_at)).scalar_subquery()
+_SEALED_UNTIL = select(EventLogSealRow.sealed_until).scalar_subquery()
 
 
 async def lock_event_log(session: AsyncSession) -> None:
@@ -34,8 +38,8 @@ async def append_events(
         return 0
     await lock_event_log(session)
     # Append times never decrease, even when the clocks of two machines differ.
-    last_appended_at = await session.scalar(select(func.max(EventRow.appended_at)))
-    appended_at = max(clock.get_time_ms(), last_appended_at or 0)
+    earliest_time = await session.scalar(select(func.greatest(_LAST_APPENDED_AT, _SEALED_UNTIL)))
+    appended_at = max(clock.get_time_ms(), earliest_time or 0)
     sequences = await session.scalars(
         insert(EventRow).on_conflict_do_nothing().returning(EventRow.sequence),
         [
@@ -44,3 +48,31 @@ async def append_events(
         ],
     )
     return len(sequences.all())
+
+
+async def seal_event_log(session: AsyncSession, clock: Clock) -> int:
+    """Return a time near now that is after every stored event and not after any future one.
+
+    Appends wait until the transaction ends, so keep it short.
+    """
+    await lock_event_log(session)
+    sealed_until = func.greatest(clock.get_time_ms(), _LAST_APPENDED_AT + 1, _SEALED_UNTIL)
+    result = await session.execute(
+        insert(EventLogSealRow)
+        .values(id=1, sealed_until=sealed_until)
+        .on_conflict_do_update(index_elements=["id"], set_={"sealed_until": sealed_until})
+        .returning(EventLogSealRow.sealed_until)
+    )
+    return result.scalar_one()
+
+
+async def get_sealed_until(session: AsyncSession) -> int:
+    return await session.scalar(select(_SEALED_UNTIL)) or 0
+
+
+async def has_events_since(session: AsyncSession, start_at: int) -> bool:
+    return bool(await session.scalar(select(exists().where(EventRow.appended_at >= start_at))))
+
+
+async def delete_events(session: AsyncSession, end_at: int) -> None:
+    await session.execute(delete(EventRow).where(EventRow.appended_at < end_at))

@@ -123,6 +123,7 @@ class ApnsSender:
         fingerprint = hashlib.sha256(orjson.dumps(credentials)).hexdigest()[:16]
         key = self._redis.build_key("push", "apns-provider-token", fingerprint)
         async with self._redis.client.pipeline() as transaction:
-            transaction.set(key, new_token, nx=True, px=PROVIDER_TOKEN_LIFETIME_MS).get(key)
+            transaction.set(key, new_token, nx=True, px=PROVIDER_TOKEN_LIFETIME_MS)
+            transaction.get(key)
             _, shared_token = await transaction.execute()
         return str(shared_token, "ascii")

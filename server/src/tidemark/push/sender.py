@@ -3,9 +3,10 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Literal, Protocol
+from typing import Literal, Protocol, get_args
 
 Platform = Literal["ios", "android"]
+PLATFORMS: tuple[Platform, ...] = get_args(Platform)
 
 TIME_TO_LIVE_SECONDS = 3_600
 """How long a platform keeps a push for an unreachable phone."""

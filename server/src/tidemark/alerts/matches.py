@@ -1,0 +1,42 @@
+"""Replays the event log for given settings, for history recovery and the preview."""
+
+import asyncio
+from collections import deque
+
+from tidemark.alerts.event_cache import get_event_reader
+from tidemark.alerts.rendering import render_alert
+from tidemark.alerts.schemas import AlertMatches, AlertMatchRequest
+from tidemark.alerts.selection import SelectedAlert, select_alerts
+from tidemark.events.log import EVENT_RETENTION_MS, get_sealed_until
+from tidemark.events.reader import SEGMENT_MS, find_event_index, get_segment_start
+from tidemark.runtime import Runtime
+
+
+async def find_alert_matches(runtime: Runtime, request: AlertMatchRequest) -> AlertMatches:
+    reader = get_event_reader(runtime)
+    async with runtime.sessions() as session:
+        sealed_until = await get_sealed_until(session)
+        now = max(runtime.clock.get_time_ms(), sealed_until)
+        reader.evict_segments(now - EVENT_RETENTION_MS)
+        effective_at = request.effective_at or 0
+        since = max(request.since, effective_at, now - EVENT_RETENTION_MS)
+        segments = [
+            await reader.read_segment(session, start, sealed_until)
+            for start in range(get_segment_start(since), now + 1, SEGMENT_MS)
+        ]
+
+    newest_alerts: deque[SelectedAlert] = deque(maxlen=request.limit)
+    total_count = 0
+    for events in segments:
+        effective_events = events[find_event_index(events, effective_at) :]
+        alerts = select_alerts(effective_events, request.settings, now, since)
+        newest_alerts.extend(alerts)
+        total_count += len(alerts)
+        # Other requests and the sockets get the event loop between segments.
+        await asyncio.sleep(0)
+    return AlertMatches(
+        items=[render_alert(alert, request.settings) for alert in reversed(newest_alerts)],
+        total_count=total_count,
+        # An event can still be appended between the seal and now.
+        until=max(request.since, sealed_until),
+    )
