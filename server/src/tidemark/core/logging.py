@@ -6,8 +6,8 @@ import structlog
 
 # Below WARNING these log request URLs and headers, which hold API keys and push tokens.
 _REQUEST_LOGGER_NAMES = ("httpx", "httpcore", "hpack", "h2", "ccxt", "websockets", "uvicorn")
-# Below WARNING these log every task run.
-_TASK_LOGGER_NAMES = ("celery", "kombu")
+# Below WARNING these log every task run and schema check.
+_TASK_LOGGER_NAMES = ("celery", "kombu", "alembic")
 
 
 def configure_logging(level: str) -> None:
