@@ -115,8 +115,7 @@ class ApnsSender:
         credentials = self._credentials
         new_token = jwt.encode(
             {"iss": credentials.team_id, "iat": self._clock.get_time_ms() // SECOND_MS},
-            credentials.private_key_pem,
-            algorithm="ES256",
+            jwt.Key.load(credentials.private_key_pem, "ES256"),
             headers={"kid": credentials.key_id},
         )
         # Corrected credentials get another key, and so take effect at once.

@@ -78,6 +78,7 @@ class FcmSender:
     def __init__(self, url: str, account: ServiceAccount, http: Http2Client, clock: Clock) -> None:
         self._send_url = f"{url}/v1/projects/{account.project_id}/messages:send"
         self._account = account
+        self._signing_key = jwt.Key.load(account.private_key, "RS256")
         self._http = http
         self._clock = clock
         self._refresh_lock = asyncio.Lock()
@@ -139,4 +140,4 @@ class FcmSender:
             "iat": now // SECOND_MS,
             "exp": now // SECOND_MS + _ASSERTION_LIFETIME_SECONDS,
         }
-        return jwt.encode(claims, account.private_key, "RS256", {"kid": account.private_key_id})
+        return jwt.encode(claims, self._signing_key, headers={"kid": account.private_key_id})
