@@ -119,7 +119,8 @@ class Stack:
 
 def kill_process_tree(process: subprocess.Popen[bytes]) -> None:
     """Send SIGKILL to `process` and its descendants, such as a worker's pool."""
-    for target in [process, *psutil.Process(process.pid).children(recursive=True)]:
+    root = psutil.Process(process.pid)
+    for target in [root, *root.children(recursive=True)]:
         with suppress(psutil.NoSuchProcess):
             target.kill()
     process.wait()

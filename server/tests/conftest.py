@@ -1,6 +1,7 @@
 """Fixtures on real PostgreSQL and Redis: a scratch database per process, emptied for each test."""
 
 import os
+import socket
 from dataclasses import replace
 from pathlib import Path
 from uuid import uuid4
@@ -126,3 +127,11 @@ async def serve_app():
     yield start_server
     for server in servers:
         await server.close()
+
+
+@pytest.fixture
+def closed_port():
+    """A port that is bound but not listening, and so refuses connections."""
+    with socket.socket() as reserved:
+        reserved.bind(("127.0.0.1", 0))
+        yield reserved.getsockname()[1]

@@ -1,20 +1,5 @@
-from contextlib import asynccontextmanager
-from dataclasses import replace
-
-import httpx
-
-from tests.support.api_server import serve_api
+from tests.support.api_server import open_client
 from tidemark.api.limits import MAX_BODY_BYTES
-
-
-@asynccontextmanager
-async def open_client(runtime, **setting_overrides):
-    settings = runtime.settings.model_copy(update=setting_overrides)
-    async with (
-        serve_api(replace(runtime, settings=settings)) as url,
-        httpx.AsyncClient(base_url=url, trust_env=False, timeout=20) as client,
-    ):
-        yield client
 
 
 async def get_statuses_for_two_forwarded_addresses(client):

@@ -2,6 +2,9 @@
 
 import asyncio
 from contextlib import asynccontextmanager, nullcontext
+from dataclasses import replace
+
+import httpx
 
 from tests.support.waiting import wait_until
 from tidemark.api.process import create_server, open_api_app
@@ -29,3 +32,13 @@ async def serve_api(runtime):
         finally:
             server.should_exit = True
             await task
+
+
+@asynccontextmanager
+async def open_client(runtime, **setting_overrides):
+    settings = runtime.settings.model_copy(update=setting_overrides)
+    async with (
+        serve_api(replace(runtime, settings=settings)) as url,
+        httpx.AsyncClient(base_url=url, trust_env=False, timeout=20) as client,
+    ):
+        yield client

@@ -7,6 +7,7 @@ from tidemark.alerts.router import router as alerts_router
 from tidemark.api.errors import add_error_handlers
 from tidemark.api.health import router as health_router
 from tidemark.api.limits import BodyLimitMiddleware
+from tidemark.api.metrics import router as metrics_router
 from tidemark.calendar.router import router as calendar_router
 from tidemark.charts.router import router as charts_router
 from tidemark.core.schemas import ErrorBody
@@ -50,6 +51,7 @@ def create_http_app(runtime: Runtime) -> FastAPI:
     app = create_unbound_app()
     app.state.runtime = runtime
     app.include_router(health_router)
+    app.include_router(metrics_router)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1_000, compresslevel=4)
     return app

@@ -18,11 +18,20 @@ def _keep_logging_configuration(**_: object) -> None:
     """Celery leaves logging alone when this signal has a receiver."""
 
 
+def _build_key_prefix(redis_namespace: str) -> str:
+    return f"{redis_namespace}:celery:"
+
+
+def build_queue_key(redis_namespace: str, queue: QueueName) -> str:
+    """Return the key of the Redis list that holds the waiting tasks of `queue`."""
+    return _build_key_prefix(redis_namespace) + queue
+
+
 def create_celery(settings: Settings, task_queues: Mapping[str, QueueName]) -> Celery:
     celery = Celery("tidemark", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
         broker_transport_options={
-            "global_keyprefix": f"{settings.redis_namespace}:celery:",
+            "global_keyprefix": _build_key_prefix(settings.redis_namespace),
             "socket_connect_timeout": 5,
         },
         broker_connection_retry_on_startup=True,

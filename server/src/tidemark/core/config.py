@@ -28,6 +28,7 @@ class Settings(BaseSettings):
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     cors_origins: CommaSeparated = []
     trusted_proxies: CommaSeparated = []
+    metrics_token: str | None = Field(default=None, repr=False)
     requests_per_minute: PositiveInt = 12_000
     device_requests_per_minute: PositiveInt = 1_200
 

@@ -32,10 +32,10 @@ async def open_worker_runtime(
 ) -> AsyncIterator[WorkerRuntime]:
     async with AsyncExitStack() as stack:
         base = await stack.enter_async_context(open_runtime(settings, clock))
-        exchange_config = base.sources.exchange
+        config = base.sources.exchange
         runtime = WorkerRuntime(
             **vars(base),
-            exchange=exchange_config and create_exchange_client(exchange_config, base.redis, clock),
+            exchange=create_exchange_client(config, base.redis, clock) if config else None,
             documents=DocumentFetcher(base.redis, clock, os.environ),
             push_senders=create_push_senders(base.redis, clock),
         )
@@ -94,7 +94,7 @@ def run_worker(
     celery = create_celery(settings, TASK_QUEUES)
     runner = TaskRunner(settings, clock, create_push_senders)
     for task in TASKS:
-        celery.task(runner.build_celery_task(task), name=task.name, shared=False)
+        celery.task(name=task.name, shared=False)(runner.build_celery_task(task))
     signals.worker_process_shutdown.connect(runner.close)
     celery.Worker(
         queues=[str(queue) for queue in queues],

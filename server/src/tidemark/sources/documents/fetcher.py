@@ -9,6 +9,7 @@ from string import Template
 from typing import NamedTuple
 
 import httpx
+from pydantic import BaseModel
 
 from tidemark.core.clock import DAY_MS, SECOND_MS, Clock
 from tidemark.core.redis import NamespacedRedis
@@ -23,6 +24,11 @@ _CONDITIONAL_HEADERS = {"etag": "If-None-Match", "last-modified": "If-Modified-S
 class Document(NamedTuple):
     body: bytes
     content_type: str
+
+
+class _CacheEntry(BaseModel, ser_json_bytes="base64", val_json_bytes="base64"):
+    document: Document
+    conditional_headers: dict[str, str]
 
 
 class HttpStatusError(SourceError):
@@ -61,16 +67,16 @@ class DocumentFetcher:
 
     async def fetch(self, url: str, headers: Mapping[str, str]) -> Document:
         """Return the current document, from the cache if it is unchanged, or raise SourceError."""
-        cache_key = self._redis.build_key("document", hashlib.sha256(url.encode()).hexdigest())
-        cached = await self._redis.client.hgetall(cache_key)  # type: ignore[misc]
+        cache_key = self._redis.build_key("documents", hashlib.sha256(url.encode()).hexdigest())
+        cached_json = await self._redis.client.get(cache_key)
+        cached = _CacheEntry.model_validate_json(cached_json) if cached_json else None
         request_headers = {name: self._expand(value) for name, value in headers.items()}
-        for response_header, request_header in _CONDITIONAL_HEADERS.items():
-            if validator := cached.get(response_header.encode()):
-                request_headers[request_header] = validator.decode()
+        if cached:
+            request_headers |= cached.conditional_headers
 
         response, body = await self._download(self._expand(url), request_headers)
         if response.status_code == HTTPStatus.NOT_MODIFIED and cached:
-            return Document(cached[b"body"], cached[b"content-type"].decode())
+            return cached.document
         if not response.is_success:
             retry_after = response.headers.get("retry-after", "0")
             retry_after_ms = parse_retry_after_ms(retry_after, self._clock.get_time_ms())
@@ -109,17 +115,11 @@ class DocumentFetcher:
         return response, bytes(body)
 
     async def _store(self, cache_key: str, document: Document, headers: httpx.Headers) -> None:
-        validators = {name: headers.get(name, "") for name in _CONDITIONAL_HEADERS}
-        if not any(validators.values()):
-            return
-        async with self._redis.client.pipeline() as pipeline:
-            pipeline.hset(
-                cache_key,
-                mapping={
-                    "body": document.body,
-                    "content-type": document.content_type,
-                    **validators,
-                },
-            )
-            pipeline.pexpire(cache_key, DAY_MS)
-            await pipeline.execute()
+        conditional_headers = {
+            request_header: headers[response_header]
+            for response_header, request_header in _CONDITIONAL_HEADERS.items()
+            if response_header in headers
+        }
+        if conditional_headers:
+            entry = _CacheEntry(document=document, conditional_headers=conditional_headers)
+            await self._redis.client.set(cache_key, entry.model_dump_json(), px=DAY_MS)
