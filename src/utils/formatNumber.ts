@@ -9,7 +9,7 @@ export type NumericValue = Decimal | string | number | null | undefined;
 
 export type Direction = 'up' | 'down' | 'flat';
 
-const COMPACT_UNITS = {
+export const COMPACT_UNITS = {
   en: [
     { size: 1e12, suffix: 'T' },
     { size: 1e9, suffix: 'B' },
