@@ -23,7 +23,6 @@ from tidemark.whales.schemas import WhaleTrade
 from tidemark.whales.service import publish_whale_trades, store_whale_trades
 
 _FILL_COUNT = 4
-_QUANTITY_STEP = Decimal("1e-10")
 _FIXTURE_NOTIONAL_USD = 2_000_000
 _HISTORY_PERIOD_MS = 5 * MINUTE_MS
 _STARTUP_TIMEOUT_SECONDS = 120
@@ -85,7 +84,9 @@ async def inject_whale_trade(
     merged_trades: list[MergedTrade] = []
     merger = FillMerger(merged_trades.append)
     price = ticker.last_price
-    quantity = (Decimal(str(notional_usd)) / price / _FILL_COUNT).quantize(_QUANTITY_STEP, ROUND_UP)
+    # A step size worth USD 10 to 100, as on an exchange.
+    step_size = Decimal(1).scaleb(1 - price.adjusted())
+    quantity = (Decimal(str(notional_usd)) / price / _FILL_COUNT).quantize(step_size, ROUND_UP)
     for trade_id in range(_FILL_COUNT):
         merger.add_fill(Fill(market, symbol, trade_id, time, side, price, quantity))
     if not merged_trades:

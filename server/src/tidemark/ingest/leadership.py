@@ -25,7 +25,7 @@ class LeaderLock:
         self._connection: AsyncConnection | None = None
 
     async def acquire(self) -> None:
-        while not (is_held := await self._try_lock()):
+        while not (is_held := await self.try_acquire()):
             check_count = _STANDBY_CHECKS_SKIPPED_AFTER_ERROR if is_held is None else 1
             await asyncio.sleep(check_count * self._check_interval_seconds)
 
@@ -34,7 +34,7 @@ class LeaderLock:
 
         While PostgreSQL is unreachable no process can take it, so the caller keeps streaming.
         """
-        while await self._try_lock() is not False:  # noqa: ASYNC110
+        while await self.try_acquire() is not False:  # noqa: ASYNC110
             await asyncio.sleep(self._check_interval_seconds)
 
     async def release(self) -> None:
@@ -45,7 +45,7 @@ class LeaderLock:
                 await connection.invalidate()
                 await connection.close()
 
-    async def _try_lock(self) -> bool | None:
+    async def try_acquire(self) -> bool | None:
         """Take or confirm the lock. Return None if PostgreSQL is unreachable."""
         try:
             async with asyncio.timeout(_CHECK_TIMEOUT_SECONDS):

@@ -67,7 +67,9 @@ async def _lock_instruments(session: AsyncSession) -> Sequence[InstrumentRow]:
 
 async def save_sparkline(session: AsyncSession, symbol: str, closes: Sequence[float]) -> None:
     await session.execute(
-        update(InstrumentRow).where(InstrumentRow.symbol == symbol).values(sparkline=list(closes))
+        update(InstrumentRow)
+        .where(InstrumentRow.symbol == symbol)
+        .values(sparkline=list(map(float, closes)))
     )
 
 

@@ -1,11 +1,15 @@
 """Converts the exchange's tickers to the API's."""
 
+from decimal import Decimal
+
 from tidemark.markets.schemas import TickerUpdate
 from tidemark.sources.exchange.types import Ticker
 
 
 def build_ticker_update(ticker: Ticker) -> TickerUpdate:
-    change_pct = (ticker.last_price / ticker.open_price - 1) * 100 if ticker.open_price else 0
+    change_pct = (
+        (ticker.last_price / ticker.open_price - 1) * 100 if ticker.open_price else Decimal(0)
+    )
     return TickerUpdate(
         symbol=ticker.symbol,
         last_price=ticker.last_price,
