@@ -43,7 +43,7 @@ async def serve_http2(
             alpn_protocols=["h2"],
             keep_alive_max_requests=max_requests_per_connection,
             keep_alive_timeout=600,
-            graceful_timeout=0,
+            graceful_timeout=0.5,
             errorlog=None,
         )
         task = asyncio.create_task(

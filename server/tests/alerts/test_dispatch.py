@@ -13,7 +13,12 @@ from tests.support.alerts import (
 from tests.support.devices import insert_devices
 from tests.support.fakes import ManualClock
 from tidemark.alerts.delivery import deliver_pushes
-from tidemark.alerts.dispatch import MAX_BACKLOG_MS, PAGE_SIZE, dispatch_alerts
+from tidemark.alerts.dispatch import (
+    LOOKBACK_EVENT_COUNT,
+    MAX_BACKLOG_MS,
+    PAGE_SIZE,
+    dispatch_alerts,
+)
 from tidemark.alerts.models import SubscriptionRow
 from tidemark.alerts.outbox import DELIVER_TASK_NAME
 from tidemark.alerts.tasks import delete_expired_rows
@@ -73,6 +78,21 @@ async def test_summary_is_sent_when_its_window_closes(driver, sender, clock):
     clock.advance(1)
     await driver.run_tasks()
     assert list_types(sender) == ["whaleLongEntry", "summary"]
+
+
+@pytest.mark.parametrize(("first_symbol", "expected_count"), [("SOLUSDT", 0), ("XRPUSDT", 1)])
+async def test_grouping_reads_the_whole_window_behind_a_new_event(
+    driver, sender, first_symbol, expected_count
+):
+    await driver.save_device(TOKEN, build_settings(symbols=["SOLUSDT"]))
+    other_events = [build_event() for _ in range(2 * LOOKBACK_EVENT_COUNT)]
+    await driver.append_events(build_event(symbol=first_symbol), *other_events)
+    await driver.run_tasks()
+    sender.sent.clear()
+    await driver.append_event(symbol="SOLUSDT")
+    await driver.run_tasks()
+
+    assert len(sender.sent) == expected_count
 
 
 async def test_selected_lead_and_result_each_send_one_push(driver, sender, clock):

@@ -28,6 +28,7 @@ logger = structlog.get_logger(__name__)
 PAGE_SIZE = 1_000
 MAX_BACKLOG_MS = DAY_MS
 """After a longer outage, older alerts appear only in the app's history."""
+LOOKBACK_EVENT_COUNT = 32
 _MAX_RUN_SECONDS = 10
 
 
@@ -149,6 +150,14 @@ def _render_alerts(
         # For example a time zone that this machine lacks. It must not stop other devices.
         logger.error("stored alert settings are invalid and were skipped")
         return []
+    if not _can_close_window(start_at, end_at):
+        # Earlier events can only hold a new one back. In a crash the last few already do so
+        # for most devices, which saves reading the whole window for each of them.
+        lookback_index = find_event_index(events, start_at) - LOOKBACK_EVENT_COUNT
+        if lookback_index > 0 and not select_alerts(
+            events[lookback_index:], settings, end_at, start_at
+        ):
+            return []
     return [
         render_alert(alert, settings).model_dump_json()
         for alert in select_alerts(events, settings, end_at, start_at)

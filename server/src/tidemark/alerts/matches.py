@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import deque
+from weakref import WeakKeyDictionary
 
 from tidemark.alerts.event_cache import get_event_reader
 from tidemark.alerts.rendering import render_alert
@@ -10,6 +11,8 @@ from tidemark.alerts.selection import SelectedAlert, select_alerts
 from tidemark.events.log import EVENT_RETENTION_MS, get_sealed_until
 from tidemark.events.reader import SEGMENT_MS, find_event_index, get_segment_start
 from tidemark.runtime import Runtime
+
+_SELECTION_LOCKS: WeakKeyDictionary[Runtime, asyncio.Lock] = WeakKeyDictionary()
 
 
 async def find_alert_matches(runtime: Runtime, request: AlertMatchRequest) -> AlertMatches:
@@ -28,12 +31,13 @@ async def find_alert_matches(runtime: Runtime, request: AlertMatchRequest) -> Al
     newest_alerts: deque[SelectedAlert] = deque(maxlen=request.limit)
     total_count = 0
     for events in segments:
-        effective_events = events[find_event_index(events, effective_at) :]
-        alerts = select_alerts(effective_events, request.settings, now, since)
+        # However many callers there are, one segment runs per iteration of the event loop.
+        async with _SELECTION_LOCKS.setdefault(runtime, asyncio.Lock()):
+            effective_events = events[find_event_index(events, effective_at) :]
+            alerts = select_alerts(effective_events, request.settings, now, since)
+            await asyncio.sleep(0)
         newest_alerts.extend(alerts)
         total_count += len(alerts)
-        # Other requests and the sockets get the event loop between segments.
-        await asyncio.sleep(0)
     return AlertMatches(
         items=[render_alert(alert, request.settings) for alert in reversed(newest_alerts)],
         total_count=total_count,

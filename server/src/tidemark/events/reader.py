@@ -58,7 +58,7 @@ class EventReader:
                 while await _load_page(session, segment, segment_start) == _PAGE_SIZE:
                     pass
                 segment.is_complete = segment_start + SEGMENT_MS <= sealed_until
-            return tuple(segment.events)
+            return segment.events if segment.is_complete else segment.events.copy()
 
     def evict_segments(self, end_at: int) -> None:
         """Drop the segments that end at or before `end_at`."""

@@ -89,7 +89,8 @@ def _read_file(variable_name: str, path: Path) -> str:
 def _validate_private_key(variable_name: str, private_key_pem: str, algorithm: str) -> None:
     try:
         jwt.encode({}, jwt.Key.load(private_key_pem, algorithm))
-    except jwt.PyJWTError:
+    # Signing with a public key raises AttributeError.
+    except (jwt.PyJWTError, AttributeError):
         raise ConfigurationError(
             f"{variable_name}: holds no PEM private key for {algorithm}"
         ) from None
