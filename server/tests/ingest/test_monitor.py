@@ -1,9 +1,9 @@
 import pytest
 
 from tests.support.fakes import START_TIME_MS
+from tidemark.freshness.lag import get_ingest_lag_ms
 from tidemark.freshness.repository import get_success_times, list_gaps
 from tidemark.ingest.monitor import SourceMonitor
-from tidemark.ingest.writers import LAG_KEY_PARTS
 from tidemark.sources.exchange.types import StreamKind
 
 
@@ -35,7 +35,7 @@ async def test_freshness_and_lag_follow_the_latest_record(runtime, monitor, writ
 
     async with runtime.sessions() as session:
         assert await get_success_times(session) == {"futuresTrades": START_TIME_MS - 40}
-    assert await runtime.redis.client.get(runtime.redis.build_key(*LAG_KEY_PARTS)) == b"40"
+    assert await get_ingest_lag_ms(runtime.redis) == 40
 
 
 async def test_gap_is_reported_while_it_lasts(monitor, clock, read_gaps):

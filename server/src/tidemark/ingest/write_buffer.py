@@ -6,9 +6,12 @@ from itertools import islice
 from typing import Generic, TypeVar
 
 import structlog
+from redis.exceptions import RedisError
+from sqlalchemy.exc import OperationalError
 
 _BATCH_SIZE = 1_000
 _WRITE_TIMEOUT_SECONDS = 20
+_OUTAGE_ERRORS = (OperationalError, RedisError, TimeoutError)
 
 ItemT = TypeVar("ItemT")
 
@@ -68,9 +71,14 @@ class WriteBuffer(Generic[ItemT]):
             try:
                 await self._write_batch()
                 break
-            except Exception:
+            except Exception as error:
                 if failure_count == 0:
-                    logger.exception("write failed; retrying", buffer=self._name)
+                    logger.error(
+                        "write failed; retrying",
+                        buffer=self._name,
+                        error_type=type(error).__name__,
+                        exc_info=not isinstance(error, _OUTAGE_ERRORS),
+                    )
                 failure_count += 1
                 await asyncio.sleep(self._retry_delay_seconds)
         if failure_count:

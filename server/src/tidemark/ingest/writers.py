@@ -8,6 +8,7 @@ from typing import Any, NamedTuple
 
 import structlog
 
+from tidemark.freshness.lag import save_ingest_lag_ms
 from tidemark.freshness.repository import record_gap, record_success
 from tidemark.ingest.write_buffer import WriteBuffer
 from tidemark.markets import service as markets
@@ -15,10 +16,6 @@ from tidemark.runtime import Runtime
 from tidemark.whales import service as whales
 from tidemark.whales.schemas import Liquidation, WhaleTrade
 
-LAG_KEY_PARTS = ("ingest", "lag_ms")
-"""The Redis key of the age of the latest futures fill. It expires when no process is active."""
-
-_LAG_TTL_SECONDS = 15
 _DRAIN_TIMEOUT_SECONDS = 8
 
 logger = structlog.get_logger(__name__)
@@ -108,8 +105,7 @@ class Writers:
                 await record_gap(session, *gap)
 
     async def _store_lag(self, lags_ms: Sequence[int]) -> None:
-        redis = self._runtime.redis
-        await redis.client.set(redis.build_key(*LAG_KEY_PARTS), lags_ms[-1], ex=_LAG_TTL_SECONDS)
+        await save_ingest_lag_ms(self._runtime.redis, lags_ms[-1])
 
 
 @asynccontextmanager
