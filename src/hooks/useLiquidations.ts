@@ -1,26 +1,44 @@
 import { useServices } from '../context/ServicesContext';
 import { getResponseData } from '../services/api/client';
-import type { Liquidation } from '../services/api/types';
+import type { AlertConditions, Liquidation } from '../services/api/types';
+import { useAlertConditions } from './useAlertConditions';
 import { useLiveFeed, type LiveFeed } from './useLiveFeed';
+
+interface LiquidationFilter {
+  side?: Liquidation['side'];
+  symbol?: string;
+  /** Keeps only liquidations that reach the whale threshold of their symbol. */
+  isLarge?: boolean;
+}
+
+function reachesWhaleThreshold(
+  { symbol, notionalUsd }: Liquidation,
+  { majorSymbols, whaleNotionalUsd }: AlertConditions,
+): boolean {
+  return notionalUsd >= whaleNotionalUsd[majorSymbols.includes(symbol) ? 'major' : 'other'];
+}
 
 export function useLiquidations({
   side,
   symbol,
-}: {
-  side?: Liquidation['side'];
-  symbol?: string;
-}): LiveFeed<Liquidation> {
+  isLarge = false,
+}: LiquidationFilter): LiveFeed<Liquidation> {
   const { api } = useServices();
+  const conditions = useAlertConditions().data;
 
   return useLiveFeed({
-    queryKey: ['liquidations', { side, symbol }],
+    queryKey: ['liquidations', { side, symbol, isLarge }],
     eventName: 'liquidation',
     fetchPage: (cursor, signal) =>
       getResponseData(
-        api.GET('/v1/liquidations', { params: { query: { side, symbol, cursor } }, signal }),
+        api.GET('/v1/liquidations', {
+          params: { query: { side, symbol, cursor, isLarge: isLarge || undefined } },
+          signal,
+        }),
       ),
     matchesFilter: (liquidation) =>
       (side === undefined || liquidation.side === side) &&
-      (symbol === undefined || liquidation.symbol === symbol),
+      (symbol === undefined || liquidation.symbol === symbol) &&
+      (!isLarge || (conditions !== undefined && reachesWhaleThreshold(liquidation, conditions))),
   });
 }

@@ -47,15 +47,21 @@ export function normalizeQuery(query: string): string {
   return query.trim().replace(/(\w)[\s/-]?usdt?$/i, '$1');
 }
 
-/** Keeps the tickers whose base asset, English name or Korean name matches, an exact coin first. */
-export function searchTickers(tickers: readonly Ticker[], query: string): Ticker[] {
-  const normalizedQuery = normalizeQuery(query);
-  if (normalizedQuery === '') return [...tickers];
-  const matches = tickers.filter((ticker) =>
-    [ticker.baseAsset, ...getCoinNames(ticker, 'en')].some((text) =>
-      findMatch(text, normalizedQuery),
-    ),
+/** Returns 0 for the exact coin, 1 for a match at the start, 2 for one inside, or null for none. */
+function getMatchRank(ticker: Ticker, query: string): number | null {
+  const coinQuery = normalizeQuery(query);
+  if (ticker.coin === coinQuery.toUpperCase()) return 0;
+  if (ticker.symbol.startsWith(query.trim().toUpperCase())) return 1;
+  const matches = [ticker.coin, ticker.baseAsset, ...getCoinNames(ticker, 'en')].map((text) =>
+    findMatch(text, coinQuery),
   );
-  const isExact = ({ coin }: Ticker) => coin === normalizedQuery.toUpperCase();
-  return [...matches.filter(isExact), ...matches.filter((ticker) => !isExact(ticker))];
+  if (matches.some((match) => match?.start === 0)) return 1;
+  return matches.some(Boolean) ? 2 : null;
+}
+
+/** Keeps the tickers whose symbol, English name or Korean name matches, the best matches first. */
+export function searchTickers(tickers: Ticker[], query: string): Ticker[] {
+  if (query.trim() === '') return tickers;
+  const ranks = tickers.map((ticker) => getMatchRank(ticker, query));
+  return [0, 1, 2].flatMap((rank) => tickers.filter((_, index) => ranks[index] === rank));
 }

@@ -91,7 +91,7 @@ export const MarketRow = memo(function MarketRow({ symbol, query, onPress }: Mar
           <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.truncated}>
             <HighlightedText text={name} query={query} />
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.untruncated}>
             · {marketCap}
           </Text>
         </View>
@@ -128,5 +128,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   coinColumn: { flex: 1, gap: 2, paddingLeft: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   truncated: { flexShrink: 1 },
+  untruncated: { flexShrink: 0 },
   priceColumn: { alignItems: 'flex-end', gap: 2 },
 }));

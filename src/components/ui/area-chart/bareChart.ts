@@ -1,9 +1,7 @@
-/** gifted-charts draws its plot this far below its own top edge. */
-export const CHART_TOP_OFFSET = 10;
-
 /** The gifted-charts props for a plot without axes, rules, labels or scrolling. */
 export const BARE_CHART_PROPS = {
   endSpacing: 0,
+  yAxisExtraHeight: 0,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
   xAxisThickness: 0,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,32 +13,47 @@ interface FeedFiltersProps<Filter> {
   /** Undefined selects "All". */
   value: Filter | undefined;
   onChange: (value: Filter | undefined) => void;
+  /** Further chips, after the options. */
+  children?: ReactNode;
 }
 
 export function FeedFilters<Filter extends Market | Liquidation['side']>({
   options,
   value,
   onChange,
+  children,
 }: FeedFiltersProps<Filter>) {
   const { t } = useTranslation('whales');
 
   return (
     <View style={styles.filters}>
-      <ChipRow trailing={<ConnectionBadge />}>
-        {[undefined, ...options].map((option) => {
-          const name: Market | Liquidation['side'] | 'all' = option ?? 'all';
-          return (
-            <Chip
-              key={name}
-              label={t(`filters.${name}`)}
-              isSelected={option === value}
-              onPress={() => onChange(option)}
-            />
-          );
-        })}
-      </ChipRow>
+      <View style={styles.chips}>
+        <ChipRow>
+          {[undefined, ...options].map((option) => {
+            const name: Market | Liquidation['side'] | 'all' = option ?? 'all';
+            return (
+              <Chip
+                key={name}
+                label={t(`filters.${name}`)}
+                isSelected={option === value}
+                onPress={() => onChange(option)}
+              />
+            );
+          })}
+          {children}
+        </ChipRow>
+      </View>
+      <ConnectionBadge />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingVertical: spacing.xxs } });
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xxs,
+    paddingRight: spacing.md,
+  },
+  chips: { flex: 1, marginRight: spacing.xxs },
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLiquidations } from '../../../hooks/useLiquidations';
 import { useNotionalTotals } from '../../../hooks/useNotionalTotals';
 import type { Liquidation } from '../../../services/api/types';
+import { Chip } from '../../ui/chip/Chip';
 import { EmptyState } from '../../ui/empty-state/EmptyState';
 import { EventFeed } from '../event-feed/EventFeed';
 import { FeedFilters } from '../event-feed/FeedFilters';
@@ -21,7 +22,8 @@ const SIDES = ['long', 'short'] as const;
 export function LiquidationFeed({ symbol, onShowOnChart }: LiquidationFeedProps) {
   const { t } = useTranslation('whales');
   const [side, setSide] = useState<Liquidation['side']>();
-  const feed = useLiquidations({ side, symbol });
+  const [isLarge, setIsLarge] = useState(false);
+  const feed = useLiquidations({ side, symbol, isLarge });
   const totalsQuery = useNotionalTotals(symbol);
   const renderRow = useCallback(
     ({ item }: { item: Liquidation }) => (
@@ -33,12 +35,20 @@ export function LiquidationFeed({ symbol, onShowOnChart }: LiquidationFeedProps)
   return (
     <EventFeed
       feed={feed}
-      filterKey={side ?? 'all'}
+      filterKey={JSON.stringify([side, isLarge])}
       sourceKinds={['futuresTrades']}
       header={
         <>
           <LiquidationTotalsCard query={totalsQuery} />
-          <FeedFilters options={SIDES} value={side} onChange={setSide} />
+          <FeedFilters options={SIDES} value={side} onChange={setSide}>
+            <Chip
+              role="checkbox"
+              label={t('filters.large')}
+              accessibilityHint={t('filters.largeHint')}
+              isSelected={isLarge}
+              onPress={() => setIsLarge(!isLarge)}
+            />
+          </FeedFilters>
         </>
       }
       emptyState={

@@ -8,13 +8,13 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { NotionalTotals } from '../../../services/api/types';
 import { spacing } from '../../../styles/tokens';
 import { formatTime } from '../../../utils/formatTime';
-import { BARE_CHART_PROPS, CHART_TOP_OFFSET } from '../../ui/area-chart/bareChart';
+import { BARE_CHART_PROPS } from '../../ui/area-chart/bareChart';
 import { Text } from '../../ui/text/Text';
 import { LIQUIDATION_TONES } from '../whaleTones';
 
 const HALF_HEIGHT = 40;
 const BAR_GAP = 3;
-const MIN_BAR_HEIGHT = 1;
+const MIN_BAR_HEIGHT = 2;
 const AXIS_FRACTIONS = [0, 0.25, 0.5, 0.75];
 
 /** Liquidated shorts rise above the axis and liquidated longs hang below it, on one scale. */
@@ -42,7 +42,7 @@ export const LiquidationChart = memo(function LiquidationChart({
       const amount = bucket[`${side}Usd`];
       return {
         value: Math.max(MIN_BAR_HEIGHT, (HALF_HEIGHT * amount) / largestAmount),
-        frontColor: colors[amount > 0 ? LIQUIDATION_TONES[side] : 'border'],
+        frontColor: colors[amount > 0 ? LIQUIDATION_TONES[side] : 'borderStrong'],
       };
     });
     return (
@@ -107,8 +107,8 @@ const styles = StyleSheet.create({
   chart: { gap: 2, pointerEvents: 'none' },
   half: { height: HALF_HEIGHT, overflow: 'hidden' },
   mirrored: { transform: [{ scaleY: -1 }] },
-  plot: { position: 'absolute', top: -CHART_TOP_OFFSET, left: 0, right: 0 },
-  axis: { flexDirection: 'row', marginTop: spacing.xxs / 2 },
+  plot: { position: 'absolute', top: 0, left: 0, right: 0 },
+  axis: { flexDirection: 'row', marginTop: spacing.xxs },
   axisLabel: { flex: 1 },
   lastAxisLabel: { position: 'absolute', right: 0 },
 });

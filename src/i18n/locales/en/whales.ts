@@ -1,7 +1,15 @@
 export const whales = {
   title: 'Whales',
   segments: { label: 'Event type', trades: 'Trades', liquidations: 'Liquidations' },
-  filters: { all: 'All', spot: 'Spot', futures: 'Futures', long: 'Longs', short: 'Shorts' },
+  filters: {
+    all: 'All',
+    spot: 'Spot',
+    futures: 'Futures',
+    long: 'Longs',
+    short: 'Shorts',
+    large: 'Large',
+    largeHint: 'Only liquidations of whale size',
+  },
   symbolFilter: { label: '{{coin}} only', clear: 'Show all coins' },
   labels: {
     newLong: 'New long',
@@ -42,7 +50,7 @@ export const whales = {
     shortsLiquidated: 'Shorts liquidated',
     lowerBound: 'Lower bounds · {{minutes}} min per bar',
     liquidationsInfo:
-      'A liquidation is a futures position that the exchange closed by force. A liquidated long is a forced sell, and a liquidated short a forced buy.\n\nSome exchanges publish only a sample of their liquidations, so the true totals can be higher.',
+      'A liquidation is a futures position that the exchange closed by force. A liquidated long is a forced sell, and a liquidated short a forced buy.\n\nSome exchanges publish only a sample of their liquidations, so the true totals can be higher.\n\n“Large” lists only those that reach the coin’s whale minimum.',
     chartLabel: 'Liquidations over time: at least {{longs}} in longs and {{shorts}} in shorts',
     now: 'Now',
   },

@@ -4,7 +4,15 @@ import type { whales as english } from '../en/whales';
 export const whales: Translation<typeof english> = {
   title: '고래',
   segments: { label: '내역 종류', trades: '체결', liquidations: '청산' },
-  filters: { all: '전체', spot: '현물', futures: '선물', long: '롱', short: '숏' },
+  filters: {
+    all: '전체',
+    spot: '현물',
+    futures: '선물',
+    long: '롱',
+    short: '숏',
+    large: '대형',
+    largeHint: '고래 기준 금액 이상의 청산만 보기',
+  },
   symbolFilter: { label: '{{coin}}만 보기', clear: '전체 코인 보기' },
   labels: {
     newLong: '신규 롱',
@@ -37,7 +45,7 @@ export const whales: Translation<typeof english> = {
     windows: { '1h': '1시간', '4h': '4시간', '24h': '24시간' },
     spotBuy: '현물 매수',
     spotSell: '현물 매도',
-    undirected: '방향 미확인 {{amount}} 별도',
+    undirected: '방향 미확인 {{amount}}',
     loadFailed: '합계를 불러오지 못했어요.',
     tradesInfo:
       '선택한 기간의 고래 체결 금액을 유형별로 더한 값이에요. 현물은 매수와 매도로만 나눠요.\n\n선물 유형은 열려 있는 포지션의 총량인 미결제약정으로 추정해요. 미결제약정이 늘 때의 매수는 신규 롱, 줄 때의 매수는 숏 정리예요. 매도는 각각 신규 숏과 롱 정리예요.\n\n미결제약정에는 모든 참여자의 포지션이 포함되므로, 유형은 체결 전후의 시장 상황을 나타내요. 변화가 너무 작거나 확인되지 않으면 방향을 표시하지 않아요.',
@@ -45,7 +53,7 @@ export const whales: Translation<typeof english> = {
     shortsLiquidated: '숏 청산',
     lowerBound: '최소 집계 · 막대당 {{minutes}}분',
     liquidationsInfo:
-      '청산은 거래소가 선물 포지션을 강제로 종료하는 것을 말해요. 롱 청산은 강제 매도, 숏 청산은 강제 매수예요.\n\n청산 내역의 일부만 공개하는 거래소도 있어서 실제 합계는 더 클 수 있어요.',
+      '청산은 거래소가 선물 포지션을 강제로 종료하는 것을 말해요. 롱 청산은 강제 매도, 숏 청산은 강제 매수예요.\n\n청산 내역의 일부만 공개하는 거래소도 있어서 실제 합계는 더 클 수 있어요.\n\n‘대형’을 켜면 코인별 고래 기준 금액 이상의 청산만 표시해요.',
     chartLabel: '시간대별 청산: 롱 최소 {{longs}}, 숏 최소 {{shorts}}',
     now: '지금',
   },
