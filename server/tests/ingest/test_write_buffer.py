@@ -1,3 +1,6 @@
+import asyncio
+from contextlib import suppress
+
 from tests.support.waiting import wait_until
 from tidemark.ingest.write_buffer import WriteBuffer
 
@@ -60,3 +63,15 @@ async def test_full_buffer_refuses_only_new_keys():
     await buffer.drain()
 
     assert store.batches == [[3]]
+
+
+async def test_run_ends_although_the_write_suppresses_its_cancellation(start_task):
+    async def write(items):
+        asyncio.current_task().cancel()
+        with suppress(asyncio.CancelledError):
+            await asyncio.Event().wait()
+
+    buffer = WriteBuffer("test", write)
+    buffer.put("a", 1)
+
+    assert await wait_until(start_task(buffer.run()).done)

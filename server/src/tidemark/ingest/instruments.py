@@ -7,7 +7,8 @@ import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
 from tidemark.charts.tasks import BACKFILL_TASK_NAME
-from tidemark.core.clock import HOUR_MS, MINUTE_MS, SECOND_MS
+from tidemark.core.clock import HOUR_MS, MINUTE_MS
+from tidemark.ingest.cancellation import is_cancelling
 from tidemark.markets.selection import select_tracked_instruments
 from tidemark.markets.service import store_instruments
 from tidemark.markets.tasks import MARKET_CAPS_TASK_NAME
@@ -17,8 +18,8 @@ from tidemark.sources.exchange.types import ExchangeClient, ExchangeError
 REFRESH_INTERVAL_MS = HOUR_MS
 
 _MIN_REFRESH_INTERVAL_MS = MINUTE_MS
-_FIRST_RETRY_DELAY_MS = SECOND_MS
-_MAX_RETRY_DELAY_MS = 30 * SECOND_MS
+_FIRST_RETRY_DELAY_SECONDS = 1
+_MAX_RETRY_DELAY_SECONDS = 30
 _CHECK_INTERVAL_SECONDS = 0.25
 _DEPENDENT_TASK_NAMES = (MARKET_CAPS_TASK_NAME, BACKFILL_TASK_NAME)
 
@@ -47,30 +48,29 @@ class InstrumentRefresher:
         self._interval_ms = _MIN_REFRESH_INTERVAL_MS
 
     async def run(self) -> None:
-        clock = self._runtime.clock
-        while True:
-            await self._refresh_with_retry()
-            self._refreshed_at, self._interval_ms = clock.get_time_ms(), REFRESH_INTERVAL_MS
-            while clock.get_time_ms() < self._refreshed_at + self._interval_ms:  # noqa: ASYNC110
-                await asyncio.sleep(_CHECK_INTERVAL_SECONDS)
-
-    async def _refresh_with_retry(self) -> None:
-        delay_ms = _FIRST_RETRY_DELAY_MS
-        while True:
+        retry_delay_seconds = _FIRST_RETRY_DELAY_SECONDS
+        while not is_cancelling():
             try:
-                return await self._refresh()
+                await self._refresh_if_due()
             except (ExchangeError, SQLAlchemyError) as error:
                 logger.warning("instruments were not refreshed", reason=str(error))
-            await asyncio.sleep(delay_ms / SECOND_MS)
-            delay_ms = min(2 * delay_ms, _MAX_RETRY_DELAY_MS)
+                await asyncio.sleep(retry_delay_seconds)
+                retry_delay_seconds = min(2 * retry_delay_seconds, _MAX_RETRY_DELAY_SECONDS)
+            else:
+                retry_delay_seconds = _FIRST_RETRY_DELAY_SECONDS
+                await asyncio.sleep(_CHECK_INTERVAL_SECONDS)
 
-    async def _refresh(self) -> None:
+    async def _refresh_if_due(self) -> None:
+        now_ms = self._runtime.clock.get_time_ms()
+        if now_ms < self._refreshed_at + self._interval_ms:
+            return
         listed_instruments = await self._exchange.fetch_instruments()
         tickers = await self._exchange.fetch_tickers()
         instruments = select_tracked_instruments(listed_instruments, tickers, self._symbol_limit)
         if not instruments:
             raise ExchangeError("the exchange lists no traded USDT perpetual")
         await store_instruments(self._runtime, instruments, tickers)
+        self._refreshed_at, self._interval_ms = now_ms, REFRESH_INTERVAL_MS
         self._on_refresh({item.symbol: item.price_precision for item in instruments})
         for task_name in _DEPENDENT_TASK_NAMES:
             await self._runtime.task_queue.enqueue(task_name)

@@ -9,6 +9,8 @@ import structlog
 from redis.exceptions import RedisError
 from sqlalchemy.exc import OperationalError
 
+from tidemark.ingest.cancellation import is_cancelling
+
 _BATCH_SIZE = 1_000
 _WRITE_TIMEOUT_SECONDS = 20
 _OUTAGE_ERRORS = (OperationalError, RedisError, TimeoutError)
@@ -37,6 +39,7 @@ class WriteBuffer(Generic[ItemT]):
         self._capacity = capacity
         self._items: dict[Hashable, ItemT] = {}
         self._has_items = asyncio.Event()
+        self._failure_count = 0
         self._refused_count = 0
 
     def __len__(self) -> int:
@@ -55,37 +58,35 @@ class WriteBuffer(Generic[ItemT]):
 
     async def run(self) -> None:
         """Write items as they arrive, at most once per interval, until cancelled."""
-        while True:
+        while not is_cancelling():
             await self._has_items.wait()
-            await self._write_batch_with_retry()
+            await self._attempt_write()
             await asyncio.sleep(self._interval_seconds)
 
     async def drain(self) -> None:
         """Write every item. Call it while `run` is not running."""
         while self._items:
-            await self._write_batch_with_retry()
+            await self._attempt_write()
 
-    async def _write_batch_with_retry(self) -> None:
-        failure_count = 0
-        while True:
-            try:
-                await self._write_batch()
-                break
-            except Exception as error:
-                if failure_count == 0:
-                    logger.error(
-                        "write failed; retrying",
-                        buffer=self._name,
-                        error_type=type(error).__name__,
-                        exc_info=not isinstance(error, _OUTAGE_ERRORS),
-                    )
-                failure_count += 1
-                await asyncio.sleep(self._retry_delay_seconds)
-        if failure_count:
-            logger.info("write succeeded", buffer=self._name, failure_count=failure_count)
+    async def _attempt_write(self) -> None:
+        try:
+            await self._write_batch()
+        except Exception as error:
+            if self._failure_count == 0:
+                logger.error(
+                    "write failed; retrying",
+                    buffer=self._name,
+                    error_type=type(error).__name__,
+                    exc_info=not isinstance(error, _OUTAGE_ERRORS),
+                )
+            self._failure_count += 1
+            await asyncio.sleep(self._retry_delay_seconds)
+            return
+        if self._failure_count:
+            logger.info("write succeeded", buffer=self._name, failure_count=self._failure_count)
         if self._refused_count:
             logger.error("buffer overflowed", buffer=self._name, lost_count=self._refused_count)
-            self._refused_count = 0
+        self._failure_count = self._refused_count = 0
 
     async def _write_batch(self) -> None:
         batch = dict(islice(self._items.items(), _BATCH_SIZE))
