@@ -9,7 +9,7 @@ from tidemark.core.clock import Clock
 from tidemark.core.trading import Market
 from tidemark.sources.exchange.listings import map_futures_markets, map_spot_markets
 from tidemark.sources.exchange.subscriber import StreamTiming, Subscriber
-from tidemark.sources.exchange.types import ExchangeError, StreamKind, StreamListener
+from tidemark.sources.exchange.types import ExchangeError, StreamListener
 from tidemark.sources.exchange.venue import Mappings, Venue, translate_parse_errors
 
 _logger = structlog.get_logger()
@@ -24,11 +24,6 @@ class CcxtExchangeStream:
         self._timing = timing
         self._symbols: frozenset[str] = frozenset()
         self._symbols_changed = {market: asyncio.Event() for market in venues}
-
-    @property
-    def has_open_interest(self) -> bool:
-        channels = self._venues["futures"].build_channels("futures")
-        return any(channel.kind is StreamKind.OPEN_INTEREST for channel in channels)
 
     def set_symbols(self, symbols: Collection[str]) -> None:
         if self._symbols != frozenset(symbols):

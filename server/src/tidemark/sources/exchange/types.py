@@ -206,10 +206,6 @@ class StreamListener(Protocol):
 
 
 class ExchangeStream(Protocol):
-    @property
-    def has_open_interest(self) -> bool:
-        """Whether `on_open_interest` is called; if not, poll `fetch_open_interest`."""
-
     def set_symbols(self, symbols: Collection[str]) -> None:
         """Replace the streamed symbols, before or during `run`, without a gap for retained ones."""
 
