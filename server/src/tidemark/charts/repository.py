@@ -54,7 +54,7 @@ async def save_candles(
         statement.on_conflict_do_update(
             index_elements=["interval", "symbol", "open_time"],
             set_={name: statement.excluded[name] for name in ("is_aggregated", *values)},
-            where=CandleRow.is_aggregated,
+            where=CandleRow.is_aggregated.is_(True),
         )
     )
 

@@ -12,13 +12,13 @@ from redis.exceptions import RedisError
 
 from tidemark.charts import on_demand, repository
 from tidemark.charts.aggregation import select_closed_minutes
-from tidemark.charts.cache import LoadingCache
 from tidemark.charts.deriv_stats import read_deriv_stats
 from tidemark.charts.recent_minutes import read_recent_minutes
 from tidemark.charts.schemas import DerivStats, SymbolStats
 from tidemark.charts.series import DEFAULT_PAGE_SIZE, Series, SeriesQuery, read_series
 from tidemark.charts.snapshot import ChartSnapshot
 from tidemark.charts.spans import get_stored_until
+from tidemark.core.cache import LoadingCache
 from tidemark.core.clock import MINUTE_MS, SECOND_MS
 from tidemark.core.errors import ApiError, UnknownSymbolError
 from tidemark.core.intervals import Interval, get_open_time, shift_open_time
