@@ -6,7 +6,7 @@ import type { FeedItem } from '../utils/upsertFeedItem';
  * While `isHeld`, withholds new items that would move the rows of a newest-first list. Updates of
  * listed items and older pages still pass. A changed `resetKey` releases the withheld items.
  */
-export function useHeldItems<Item extends FeedItem>(
+export function useHeldItems<Item extends Pick<FeedItem, 'id' | 'time'>>(
   items: Item[],
   isHeld: boolean,
   resetKey: string,

@@ -6,7 +6,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import type { ColorName } from '../../../styles/theme';
 import { normalizeValues } from '../../../utils/normalizeValues';
-import { BARE_CHART_PROPS } from './bareChart';
+import { BARE_CHART_PROPS, CHART_TOP_OFFSET } from './bareChart';
 
 interface AreaChartProps {
   /** Oldest first. Fewer than two draw nothing. */
@@ -119,6 +119,5 @@ export const AreaChart = memo(function AreaChart({
 
 const styles = StyleSheet.create({
   chart: { overflow: 'hidden', pointerEvents: 'none' },
-  // gifted-charts draws a line one point above its value.
-  plot: { position: 'absolute', top: 1, left: 0, right: 0 },
+  plot: { position: 'absolute', top: -CHART_TOP_OFFSET, left: 0, right: 0 },
 });

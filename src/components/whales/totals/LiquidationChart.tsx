@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   chart: { gap: 2, pointerEvents: 'none' },
   half: { height: HALF_HEIGHT, overflow: 'hidden' },
   mirrored: { transform: [{ scaleY: -1 }] },
-  plot: { position: 'absolute', top: 0, left: 0, right: 0 },
+  plot: { position: 'absolute', top: -BARE_CHART_PROPS.yAxisExtraHeight, left: 0, right: 0 },
   axis: { flexDirection: 'row', marginTop: spacing.xxs },
   axisLabel: { flex: 1 },
   lastAxisLabel: { position: 'absolute', right: 0 },
