@@ -42,6 +42,13 @@ class Stack:
         self.upstream_url = f"http://127.0.0.1:{options.api_port + 1}"
         self.clock = AdvanceableClock(directory / "clock")
         self.processes: dict[str, subprocess.Popen[bytes]] = {}
+        self.commands = {
+            "api": f"api --host {options.host} --port {options.api_port}",
+            "ingest": "ingest",
+            "worker": "worker --queue push --queue default --concurrency 2",
+            "fetch-worker": "worker --queue fetch --concurrency 3",
+            "scheduler": "scheduler",
+        }
 
         sources_file = settings.sources_file
         if sources_file is None:
@@ -62,11 +69,8 @@ class Stack:
 
     def start_all(self) -> None:
         self.start_upstream()
-        self.start_command("api", f"api --host {self.options.host} --port {self.options.api_port}")
-        self.start_command("ingest", "ingest")
-        self.start_command("worker", "worker --queue push --queue default --concurrency 2")
-        self.start_command("fetch-worker", "worker --queue fetch --concurrency 3")
-        self.start_command("scheduler", "scheduler")
+        for name, arguments in self.commands.items():
+            self.start_command(name, arguments)
         self.wait_for_url(f"{self.api_url}/readyz")
 
     def start_upstream(self) -> None:
@@ -79,6 +83,16 @@ class Stack:
     def start_command(self, name: str, arguments: str) -> None:
         """Start `tidemark <arguments>` with the stand-ins handed in."""
         self._start_module(name, "dev.cli", arguments)
+
+    def start_process(self, name: str, command: list[str], working_directory: Path) -> None:
+        self.processes[name] = subprocess.Popen(
+            command,
+            cwd=working_directory,
+            env=self.environment,
+            stdin=subprocess.DEVNULL,
+            stdout=self.options.output,
+            stderr=self.options.output,
+        )
 
     def raise_if_exited(self) -> None:
         for name, process in self.processes.items():
@@ -107,14 +121,8 @@ class Stack:
                 kill_process_tree(process)
 
     def _start_module(self, name: str, module: str, arguments: str) -> None:
-        self.processes[name] = subprocess.Popen(
-            [sys.executable, "-m", module, *arguments.split()],
-            cwd=_SERVER_DIRECTORY,
-            env=self.environment,
-            stdin=subprocess.DEVNULL,
-            stdout=self.options.output,
-            stderr=self.options.output,
-        )
+        command = [sys.executable, "-m", module, *arguments.split()]
+        self.start_process(name, command, _SERVER_DIRECTORY)
 
 
 def kill_process_tree(process: subprocess.Popen[bytes]) -> None:
