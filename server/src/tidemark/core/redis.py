@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Any
 
 from redis.asyncio import BlockingConnectionPool, Connection, Redis, SSLConnection
 from redis.asyncio.connection import parse_url
@@ -48,7 +49,7 @@ class _CancellableSslConnection(_CancellableConnection, SSLConnection):
 
 def create_redis(url: str, namespace: str) -> NamespacedRedis:
     is_ssl = url.startswith("rediss:")
-    options = {
+    options: dict[str, Any] = {
         "max_connections": _MAX_CONNECTIONS,
         "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         "socket_timeout": REDIS_TIMEOUT_SECONDS,
