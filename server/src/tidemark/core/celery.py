@@ -8,6 +8,7 @@ from celery import Celery, signals
 from kombu.exceptions import OperationalError
 
 from tidemark.core.config import Settings
+from tidemark.core.redis import REDIS_TIMEOUT_SECONDS
 from tidemark.core.task_queue import QueueName, TaskArgument
 
 logger = structlog.get_logger(__name__)
@@ -32,7 +33,11 @@ def create_celery(settings: Settings, task_queues: Mapping[str, QueueName]) -> C
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": _build_key_prefix(settings.redis_namespace),
-            "socket_connect_timeout": 5,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            # Without it, sending a task over a half-open connection never returns.
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            # A worker replaces a half-open connection within two of these intervals.
+            "health_check_interval": 2 * REDIS_TIMEOUT_SECONDS,
         },
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,

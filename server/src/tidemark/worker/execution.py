@@ -6,8 +6,11 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import func, select
 
+from tidemark.core.database import IDLE_TRANSACTION_SETTING
 from tidemark.core.task_queue import TaskArgument
 from tidemark.runtime import TaskDefinition, WorkerRuntime
+
+_LOCK_GRACE_SECONDS = 10
 
 
 async def execute_task(
@@ -22,7 +25,7 @@ async def execute_task(
     # finds the task running is never lost.
     request_key = runtime.redis.build_key("task-requested", task.name)
     await runtime.redis.client.set(request_key, 1, ex=3_600)
-    async with _try_lock(runtime, task.name) as is_locked:
+    async with _try_lock(runtime, task) as is_locked:
         if not is_locked:
             return
         await runtime.redis.client.delete(request_key)
@@ -33,9 +36,15 @@ async def execute_task(
 
 
 @asynccontextmanager
-async def _try_lock(runtime: WorkerRuntime, name: str) -> AsyncIterator[bool]:
-    """Hold an advisory lock, which PostgreSQL releases at once if this process is killed."""
+async def _try_lock(runtime: WorkerRuntime, task: TaskDefinition) -> AsyncIterator[bool]:
+    """Hold an advisory lock, which PostgreSQL releases at once if this process is killed.
+
+    If the process is cut off instead, the lock is released shortly after the task's timeout.
+    """
+    idle_timeout = f"{task.timeout_seconds + _LOCK_GRACE_SECONDS}s"
+    statement = select(
+        func.pg_try_advisory_xact_lock(func.hashtext(task.name)),
+        func.set_config(IDLE_TRANSACTION_SETTING, idle_timeout, True),
+    )
     async with runtime.engine.begin() as connection:
-        yield bool(
-            await connection.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext(name))))
-        )
+        yield bool(await connection.scalar(statement))
