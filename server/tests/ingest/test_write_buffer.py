@@ -1,5 +1,4 @@
 import asyncio
-from contextlib import suppress
 
 from tests.support.waiting import wait_until
 from tidemark.ingest.write_buffer import WriteBuffer
@@ -65,13 +64,20 @@ async def test_full_buffer_refuses_only_new_keys():
     assert store.batches == [[3]]
 
 
-async def test_run_ends_although_the_write_suppresses_its_cancellation(start_task):
+async def test_write_in_progress_at_cancellation_completes_once():
+    steps = []
+
     async def write(items):
-        asyncio.current_task().cancel()
-        with suppress(asyncio.CancelledError):
-            await asyncio.Event().wait()
+        steps.append("started")
+        run_task.cancel()
+        await asyncio.wait([run_task])
+        steps.append("completed")
 
     buffer = WriteBuffer("test", write)
     buffer.put("a", 1)
+    run_task = asyncio.create_task(buffer.run())
+    await asyncio.wait([run_task])
 
-    assert await wait_until(start_task(buffer.run()).done)
+    await buffer.drain()
+
+    assert steps == ["started", "completed"]

@@ -8,7 +8,6 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from tidemark.charts.tasks import BACKFILL_TASK_NAME
 from tidemark.core.clock import HOUR_MS, MINUTE_MS
-from tidemark.ingest.cancellation import is_cancelling
 from tidemark.markets.selection import select_tracked_instruments
 from tidemark.markets.service import store_instruments
 from tidemark.markets.tasks import MARKET_CAPS_TASK_NAME
@@ -49,7 +48,7 @@ class InstrumentRefresher:
 
     async def run(self) -> None:
         retry_delay_seconds = _FIRST_RETRY_DELAY_SECONDS
-        while not is_cancelling():
+        while True:
             try:
                 await self._refresh_if_due()
             except (ExchangeError, SQLAlchemyError) as error:

@@ -5,11 +5,15 @@ import asyncio
 import structlog
 from sqlalchemy.exc import OperationalError
 
+from tidemark.core.database import set_idle_transaction_timeout
 from tidemark.ingest.feed import Feed, load_stored_state
 from tidemark.ingest.leadership import LeaderLock
 from tidemark.ingest.writers import Writers, open_writers
 from tidemark.runtime import Runtime
 from tidemark.sources.exchange.config import ExchangeConfig
+
+# A frozen process loses the locks of its transactions before a standby takes over.
+_IDLE_TRANSACTION_TIMEOUT_SECONDS = 8
 
 logger = structlog.get_logger(__name__)
 
@@ -21,6 +25,7 @@ async def run_ingest(runtime: Runtime) -> None:
         logger.warning("ingest is idle: SOURCES_FILE configures no exchange")
         await asyncio.Event().wait()
         return
+    set_idle_transaction_timeout(runtime.engine, _IDLE_TRANSACTION_TIMEOUT_SECONDS)
     lock = LeaderLock(runtime.engine)
     try:
         # The writers outlive each active period, so losing the lock loses no buffered record.

@@ -9,8 +9,6 @@ import structlog
 from redis.exceptions import RedisError
 from sqlalchemy.exc import OperationalError
 
-from tidemark.ingest.cancellation import is_cancelling
-
 _BATCH_SIZE = 1_000
 _WRITE_TIMEOUT_SECONDS = 20
 _OUTAGE_ERRORS = (OperationalError, RedisError, TimeoutError)
@@ -39,6 +37,7 @@ class WriteBuffer(Generic[ItemT]):
         self._capacity = capacity
         self._items: dict[Hashable, ItemT] = {}
         self._has_items = asyncio.Event()
+        self._write_task: asyncio.Task[None] | None = None
         self._failure_count = 0
         self._refused_count = 0
 
@@ -58,13 +57,17 @@ class WriteBuffer(Generic[ItemT]):
 
     async def run(self) -> None:
         """Write items as they arrive, at most once per interval, until cancelled."""
-        while not is_cancelling():
+        while True:
             await self._has_items.wait()
-            await self._attempt_write()
+            # A write cancelled during its commit would be stored and never published.
+            self._write_task = asyncio.create_task(self._attempt_write())
+            await asyncio.shield(self._write_task)
             await asyncio.sleep(self._interval_seconds)
 
     async def drain(self) -> None:
         """Write every item. Call it while `run` is not running."""
+        if self._write_task is not None:
+            await self._write_task
         while self._items:
             await self._attempt_write()
 

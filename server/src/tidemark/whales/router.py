@@ -1,13 +1,14 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tidemark.core.errors import ApiError, UnknownSymbolError
 from tidemark.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize, parse_cursor, split_page
 from tidemark.core.schemas import Page, Symbol
 from tidemark.core.trading import Market, PositionSide
+from tidemark.markets.page_cache import get_cached_page
 from tidemark.markets.repository import get_instrument
 from tidemark.markets.schemas import OpenInterestPoint
 from tidemark.markets.thresholds import OPEN_INTEREST_WINDOW_MS, get_whale_threshold_usd
@@ -85,15 +86,18 @@ async def list_liquidations(
     return Page(items=[Liquidation.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
-@router.get("/notional-totals")
+@router.get("/notional-totals", response_model=Page[NotionalTotals])
 async def list_notional_totals(
     runtime: RuntimeDependency, symbol: Symbol | None = None
-) -> Page[NotionalTotals]:
+) -> Response:
     """One item for each window."""
-    async with runtime.sessions() as session:
-        await _validate_symbol(session, symbol)
-        items = await list_window_totals(session, symbol, runtime.clock.get_time_ms())
-    return Page(items=items, next_cursor=None)
+
+    async def load_totals() -> list[NotionalTotals]:
+        async with runtime.sessions() as session:
+            await _validate_symbol(session, symbol)
+            return await list_window_totals(session, symbol, runtime.clock.get_time_ms())
+
+    return await get_cached_page(runtime, ("totals", symbol), load_totals)
 
 
 async def _validate_symbol(session: AsyncSession, symbol: str | None) -> None:
