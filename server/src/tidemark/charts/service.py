@@ -1,12 +1,11 @@
-"""Answers chart and stats requests from caches, and waits for history that is missing."""
+"""Answers chart and stats requests from cached snapshots, and waits for history that is missing."""
 
 import asyncio
-import gzip
 from collections.abc import Awaitable, Callable, Sequence
 from contextlib import suppress
 from dataclasses import replace
 from http import HTTPStatus
-from typing import NamedTuple, TypeVar
+from typing import TypeVar
 
 from redis.exceptions import RedisError
 
@@ -19,7 +18,7 @@ from tidemark.charts.series import DEFAULT_PAGE_SIZE, Series, SeriesQuery, read_
 from tidemark.charts.snapshot import ChartSnapshot
 from tidemark.charts.spans import get_stored_until
 from tidemark.core.cache import LoadingCache
-from tidemark.core.clock import MINUTE_MS, SECOND_MS
+from tidemark.core.clock import MINUTE_MS
 from tidemark.core.errors import ApiError, UnknownSymbolError
 from tidemark.core.intervals import Interval, get_open_time, shift_open_time
 from tidemark.markets import repository as markets
@@ -28,10 +27,8 @@ from tidemark.runtime import Runtime
 from tidemark.sources.exchange.types import Candle
 
 FETCH_TIMEOUT_SECONDS = 4.0
-RESPONSE_TTL_MS = SECOND_MS
 
 _REFUSAL_RETRY_SECONDS = 0.25
-_GZIP_LEVEL = 3
 
 ValueT = TypeVar("ValueT")
 
@@ -45,53 +42,29 @@ class HistoryPendingError(ApiError):
         )
 
 
-class ResponseBody(NamedTuple):
-    plain: bytes
-    gzipped: bytes
-
-
-def _encode_body(json: bytes) -> ResponseBody:
-    return ResponseBody(json, gzip.compress(json, _GZIP_LEVEL))
-
-
 class ChartService:
     def __init__(
         self, runtime: Runtime, fetch_timeout_seconds: float = FETCH_TIMEOUT_SECONDS
     ) -> None:
         self._runtime = runtime
         self._fetch_timeout_seconds = fetch_timeout_seconds
-        clock = runtime.clock
-        # An entry of either cache takes about 0.3 MB at the default page size.
-        self._responses = LoadingCache[ResponseBody](clock, max_size=256, ttl_ms=RESPONSE_TTL_MS)
-        self._snapshots = LoadingCache[ChartSnapshot](clock, max_size=256, ttl_ms=MINUTE_MS)
+        # A snapshot takes about 0.3 MB at the default page size.
+        self._snapshots = LoadingCache[ChartSnapshot](runtime.clock, max_size=256, ttl_ms=MINUTE_MS)
 
-    async def get_chart(
+    async def serialise_chart(
         self, symbol: str, interval: Interval, before: int | None, limit: int
-    ) -> ResponseBody:
-        return await self._responses.get(
-            (symbol, interval, before, limit),
-            lambda: self._build_chart(symbol, interval, before, limit),
-        )
-
-    async def get_stats(self, symbol: str, interval: Interval) -> ResponseBody:
-        return await self._responses.get(
-            (symbol, interval), lambda: self._build_stats(symbol, interval)
-        )
-
-    async def _build_chart(
-        self, symbol: str, interval: Interval, before: int | None, limit: int
-    ) -> ResponseBody:
+    ) -> bytes:
         now_ms = self._runtime.clock.get_time_ms()
         if before is not None and before <= get_open_time(interval, now_ms):
             end_time = shift_open_time(interval, get_open_time(interval, before - 1), 1)
             query = SeriesQuery(symbol, interval, limit, end_time)
             snapshot = await self._snapshots.get(query, lambda: self._load_older_page(query))
-            return _encode_body(snapshot.serialise_chart([]))
+            return snapshot.serialise_chart([])
         minutes = await self._read_minutes(symbol)
         snapshot = await self._get_latest_page(symbol, interval, limit, minutes)
-        return _encode_body(snapshot.serialise_chart(minutes))
+        return snapshot.serialise_chart(minutes)
 
-    async def _build_stats(self, symbol: str, interval: Interval) -> ResponseBody:
+    async def get_stats(self, symbol: str, interval: Interval) -> SymbolStats:
         await self._get_instrument(symbol)
         minutes = await self._read_minutes(symbol)
         snapshot, deriv_stats = await asyncio.gather(
@@ -99,8 +72,7 @@ class ChartService:
             self._load_deriv_stats(symbol),
         )
         technicals = snapshot.compute_technicals(minutes)
-        stats = SymbolStats(technicals=technicals, deriv_stats=deriv_stats)
-        return _encode_body(stats.model_dump_json().encode())
+        return SymbolStats(technicals=technicals, deriv_stats=deriv_stats)
 
     async def _get_latest_page(
         self, symbol: str, interval: Interval, page_size: int, minutes: Sequence[Candle]
