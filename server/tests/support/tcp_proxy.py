@@ -13,6 +13,7 @@ class TcpProxy:
         self._target = (host, port)
         self._is_available = True
         self._writers = set()
+        self._silenced_writers = set()
 
     def start_outage(self):
         self._is_available = False
@@ -22,6 +23,10 @@ class TcpProxy:
     def end_outage(self):
         self._is_available = True
 
+    def silence_connections(self):
+        """Leave the present connections half-open: they pass nothing on, not even a close."""
+        self._silenced_writers |= self._writers
+
     async def handle_connection(self, client_reader, client_writer):
         server_reader, server_writer = await asyncio.open_connection(*self._target)
         self._writers |= {client_writer, server_writer}
@@ -29,16 +34,17 @@ class TcpProxy:
             self.refusal_count += 1
             self.start_outage()
         await asyncio.gather(
-            _copy(client_reader, server_writer), _copy(server_reader, client_writer)
+            self._copy(client_reader, server_writer), self._copy(server_reader, client_writer)
         )
         self._writers -= {client_writer, server_writer}
 
-
-async def _copy(reader, writer):
-    with suppress(ConnectionError):
-        while (data := await reader.read(65_536)) and not writer.is_closing():
-            writer.write(data)
-    writer.close()
+    async def _copy(self, reader, writer):
+        with suppress(ConnectionError):
+            while (data := await reader.read(65_536)) and not writer.is_closing():
+                if writer not in self._silenced_writers:
+                    writer.write(data)
+        if writer not in self._silenced_writers:
+            writer.close()
 
 
 @asynccontextmanager
