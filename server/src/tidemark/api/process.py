@@ -16,6 +16,7 @@ from tidemark.charts.live_feed import run_candle_feed
 from tidemark.core.config import Settings
 from tidemark.realtime.gateway import MAX_MESSAGE_BYTES, SocketGateway
 from tidemark.realtime.relay import relay_events
+from tidemark.realtime.server import StallAbortingServer
 from tidemark.runtime import Runtime
 
 _SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -47,7 +48,7 @@ async def open_api_app(runtime: Runtime) -> AsyncIterator[ASGIApp]:
 
 
 def create_server(app: ASGIApp, settings: Settings, host: str, port: int) -> uvicorn.Server:
-    return uvicorn.Server(
+    return StallAbortingServer(
         uvicorn.Config(
             app,
             host=host,
