@@ -111,6 +111,11 @@ async def test_page_before_the_listing_is_empty_without_a_fetch(
     assert runtime.task_queue.requests == []
 
 
+async def test_weekly_page_at_the_unix_epoch_is_empty_without_a_fetch(runtime, get_chart):
+    assert (await get_chart("1w", before=0)).candles == []
+    assert runtime.task_queue.requests == []
+
+
 async def test_small_price_is_written_in_fixed_notation(
     runtime, client, get_chart, exchange, stream_minutes, minute_time
 ):

@@ -4,11 +4,13 @@ from collections.abc import Collection, Iterator, Sequence
 from itertools import groupby
 from typing import NamedTuple
 
-from tidemark.core.clock import SECOND_MS
+from tidemark.core.clock import DAY_MS, SECOND_MS
 from tidemark.core.intervals import Interval, get_open_time, shift_open_time
 
 # The time that the stream and the recorder have to store a minute after it closes.
 STORAGE_DELAY_MS = 5 * SECOND_MS
+# The week of the Unix epoch opens at a negative time, which exchanges refuse.
+_EARLIEST_TIME_MS = 7 * DAY_MS
 
 PART_INTERVALS = {
     Interval.MINUTE_3: Interval.MINUTE_1,
@@ -41,8 +43,8 @@ class Span(NamedTuple):
         return sum(1 for _ in self.iterate_open_times())
 
     def clip_start(self, time: int | None) -> "Span":
-        """Drop the periods that end at or before `time`, or the Unix epoch if it is None."""
-        first_open_time = get_open_time(self.interval, time or 0)
+        """Drop the periods that end at or before `time`, and those with a negative open time."""
+        first_open_time = get_open_time(self.interval, max(time or 0, _EARLIEST_TIME_MS))
         return self._replace(start_time=max(self.start_time, first_open_time))
 
 
