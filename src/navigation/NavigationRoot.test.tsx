@@ -29,3 +29,20 @@ test.each([
 
   expect(screen.getByRole('tab', { name })).toBeSelected();
 });
+
+test('only the visible page is subscribed', async () => {
+  const { user, socket } = await renderApp({ path: '/markets' });
+  expect(socket.subscriptions).toEqual([{ topic: 'tickers' }]);
+
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(socket.subscriptions).toEqual([]);
+});
+
+test('pressing the selected tab returns to its first page', async () => {
+  const { user } = await renderApp({ path: '/settings/about' });
+
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(await screen.findByRole('switch', { name: 'Push alerts' })).toBeOnTheScreen();
+});

@@ -14,10 +14,12 @@ function getAlertTarget(alert: Alert): NavigatorScreenParams<TabParamList> {
   if (indicatorCode !== null) {
     return { screen: 'HomeTab', params: { screen: 'Home', params: { indicatorCode } } };
   }
+  if (alert.type === 'summary')
+    return { screen: 'WhalesTab', params: { screen: 'Whales', pop: true } };
   return { screen: 'AlertsTab', params: { screen: 'Alerts', pop: true } };
 }
 
-/** Marks `alert` as read and opens its chart or indicator, or else the alert list. */
+/** Marks `alert` as read and opens the screen that shows its subject. */
 export function openAlert(navigation: AppNavigation, alert: Alert): void {
   addAlerts([alert]);
   markAlertRead(alert.id);

@@ -23,7 +23,9 @@ export const AlertRow = memo(function AlertRow({ entry, onPress }: AlertRowProps
   const { t } = useTranslation('alerts');
   const styles = useStyles();
   const { type, title, body, time, isRead } = entry;
-  const [, before = body, figure, after] = FIRST_FIGURE.exec(body) ?? [];
+  // A summary lists several amounts of equal importance.
+  const match = type === 'summary' ? null : FIRST_FIGURE.exec(body);
+  const [, before = body, figure, after] = match ?? [];
   const label = [title, body, formatTime(time), ...(isRead ? [] : [t('unread')])].join(', ');
 
   return (

@@ -14,7 +14,9 @@ import { LEAD_MINUTES } from '../../services/alerts/alertPreferences';
 import { useAreAlertsOn, useDeviceState } from '../../services/alerts/deviceState';
 import type { Indicator, IndicatorAlert, LeadMinutes } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
-import { formatDay, formatTime } from '../../utils/formatTime';
+import { formatReleaseTime } from '../../utils/formatRelease';
+import { getCountdown } from '../../utils/releaseSchedule';
+import { describeCountdown } from '../calendar/describeCountdown';
 import { Banner } from '../ui/banner/Banner';
 import { Button } from '../ui/button/Button';
 import { Checkbox } from '../ui/checkbox/Checkbox';
@@ -59,6 +61,23 @@ function AlertsOffNotice() {
   );
 }
 
+function NextRelease({ releaseAt, now }: { releaseAt: number | null; now: number }) {
+  const { t } = useTranslation('alerts');
+  const { t: translateHome } = useTranslation('home');
+  const language = useLanguage();
+
+  if (releaseAt === null || releaseAt <= now) return t('sheet.noNextRelease');
+  return (
+    <>
+      {t('sheet.nextRelease', { time: formatReleaseTime(releaseAt, now, language) })}
+      {' · '}
+      <Text weight="semibold" color="accent">
+        {describeCountdown(getCountdown(releaseAt, now), translateHome)}
+      </Text>
+    </>
+  );
+}
+
 function OpenSheet({
   indicator,
   name,
@@ -66,7 +85,7 @@ function OpenSheet({
 }: IndicatorAlertSheetProps & { indicator: Indicator }) {
   const { t } = useTranslation(['alerts', 'common']);
   const language = useLanguage();
-  const now = useNow(60_000);
+  const now = useNow(10_000);
   const { deviceSync } = useServices();
   const { code, nextReleaseAt } = indicator;
   const savedAlert = useIndicatorAlert(code);
@@ -98,12 +117,10 @@ function OpenSheet({
     setDraft({ ...alert, enabled: true, leads });
   }
 
-  const formatMoment = (time: number) => `${formatDay(time, now, language)} ${formatTime(time)}`;
-
   function describeLead(lead: LeadMinutes): string | undefined {
     if (nextReleaseAt === null) return undefined;
     const time = nextReleaseAt - lead * 60_000;
-    return time > now ? formatMoment(time) : t('sheet.fromNextRelease');
+    return time > now ? formatReleaseTime(time, now, language) : t('sheet.fromNextRelease');
   }
 
   const isResultOnly = alert.enabled && alert.leads.length === 0;
@@ -113,11 +130,7 @@ function OpenSheet({
       isOpen
       onClose={onClose}
       title={name}
-      subtitle={
-        nextReleaseAt === null
-          ? t('sheet.noNextRelease')
-          : t('sheet.nextRelease', { time: formatMoment(nextReleaseAt) })
-      }
+      subtitle={<NextRelease releaseAt={nextReleaseAt} now={now} />}
       leading={<IconTile icon={BellRing} tone="accent" size={44} />}
     >
       <AlertsOffNotice />

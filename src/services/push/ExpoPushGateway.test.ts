@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -24,8 +25,10 @@ const notifications = jest.mocked(Notifications);
 const api = new FakeAlertApi();
 const gateway = new ExpoPushGateway(createApiClient('https://tidemark.test', api.fetch));
 
-function buildNotification(data: unknown) {
-  return { request: { content: { data } } } as Notifications.Notification;
+function buildNotification(data: unknown, triggerType = 'push') {
+  return {
+    request: { content: { data }, trigger: { type: triggerType } },
+  } as Notifications.Notification;
 }
 
 test('registers with the platform, and the token only in the Authorization header', async () => {
@@ -65,6 +68,20 @@ test('a silent alert in the foreground shows no banner and plays no sound', asyn
   expect(
     await handler?.handleNotification(buildNotification(buildAlert({ isSilent: true }))),
   ).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false, shouldShowList: true });
+});
+
+test('a foreground push is reported once, and Android displays it as a local notification', () => {
+  const onReceive = jest.fn();
+  gateway.onReceive(onReceive);
+  const [listener] = notifications.addNotificationReceivedListener.mock.lastCall!;
+
+  listener(buildNotification(buildAlert()));
+  listener(buildNotification(buildAlert(), 'channel'));
+
+  expect(onReceive).toHaveBeenCalledTimes(1);
+  expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });
 
 test('the notification that launched the app is opened once', () => {

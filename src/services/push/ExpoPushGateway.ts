@@ -25,6 +25,19 @@ async function createAndroidChannels(): Promise<void> {
   });
 }
 
+function isRemotePush({ request: { trigger } }: Notifications.Notification): boolean {
+  return trigger !== null && 'type' in trigger && trigger.type === 'push';
+}
+
+/** On Android, expo-notifications displays a data-only push only while the app is in the background. */
+function presentLocally(alert: Alert): void {
+  void Notifications.scheduleNotificationAsync({
+    identifier: alert.id,
+    content: { title: alert.title, body: alert.body, data: alert },
+    trigger: { channelId: alert.isSilent ? 'silent' : 'alerts' },
+  });
+}
+
 /** Receives pushes straight from APNs and FCM, with their native device tokens. */
 export class ExpoPushGateway extends HttpDeviceRegistry implements PushGateway {
   async hasPermission(): Promise<boolean> {
@@ -71,7 +84,9 @@ export class ExpoPushGateway extends HttpDeviceRegistry implements PushGateway {
     });
     const subscription = Notifications.addNotificationReceivedListener((notification) => {
       const alert = parseAlert(notification);
-      if (alert) handler(alert);
+      if (!alert || !isRemotePush(notification)) return;
+      handler(alert);
+      if (Platform.OS === 'android') presentLocally(alert);
     });
     return () => subscription.remove();
   }
