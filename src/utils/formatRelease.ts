@@ -27,12 +27,14 @@ export function formatIndicatorValue(
     : `${sign}${formatPrice(value)}${UNIT_SUFFIXES[unit]}`;
 }
 
-/** `Today 12:30`, within the coming week `Fri 12:30`, and otherwise `Oct 31 12:30`. */
+/** `Today 12:30`, within the coming week `Fri 12:30`, and otherwise `Oct 31, 12:30`. */
 export function formatReleaseTime(time: number, now: number, language: Language): string {
   const dayOffset = getCalendarDayOffset(time, now);
   if (Math.abs(dayOffset) <= 1) return `${formatDay(time, now, language)} ${formatTime(time)}`;
-  const format = dayOffset > 0 && dayOffset < DAYS_PER_WEEK ? 'weekday' : 'monthDay';
-  return `${formatDate(time, language, format)} ${formatTime(time)}`;
+  if (dayOffset > 0 && dayOffset < DAYS_PER_WEEK) {
+    return `${formatDate(time, language, 'weekday')} ${formatTime(time)}`;
+  }
+  return `${formatDate(time, language)}${language === 'en' ? ',' : ''} ${formatTime(time)}`;
 }
 
 /** A date for a narrow column: `Sep 11 ’25` or `25.09.11`. */

@@ -54,8 +54,8 @@ export function SourceCredits({ summary, showsUpdateTime }: SourceCreditsProps) 
         <SourceCredit key={source.name} source={source} isLast={source === sources.at(-1)} />
       ))}
       {showsUpdateTime && summary.updatedAt !== null && (
-        <Text variant="micro" color="textMuted">
-          · {t('updated', { time: formatTimestamp(summary.updatedAt) })}
+        <Text variant="micro" color="textMuted" style={styles.updateTime}>
+          {t('updated', { time: formatTimestamp(summary.updatedAt) })}
         </Text>
       )}
     </View>
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginVertical: -spacing.sm,
   },
+  updateTime: { marginLeft: 'auto' },
   linkText: { textDecorationLine: 'underline' },
 });

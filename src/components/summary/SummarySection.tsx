@@ -74,7 +74,7 @@ export function SummarySection({ query }: { query: UseQueryResult<MarketSummary>
 const styles = StyleSheet.create({
   cards: { gap: spacing.xs },
   row: { flexDirection: 'row' },
-  narrowColumn: { flex: 41 },
-  wideColumn: { flex: 59 },
+  narrowColumn: { flex: 2 },
+  wideColumn: { flex: 3 },
   error: { marginBottom: spacing.xs },
 });

@@ -10,7 +10,7 @@ export function SummarySkeleton() {
       <View style={styles.row}>
         <Card style={[styles.card, styles.narrowColumn]}>
           <Skeleton width="70%" height={12} />
-          <Skeleton width={88} height={88} radius={radii.pill} style={styles.centered} />
+          <Skeleton width={84} height={84} radius={radii.pill} style={styles.centered} />
           <Skeleton width="50%" height={10} style={styles.centered} />
         </Card>
         <View style={styles.wideColumn}>
@@ -31,9 +31,9 @@ export function SummarySkeleton() {
 }
 
 const styles = StyleSheet.create({
-  row: { height: 186, flexDirection: 'row', gap: spacing.xs },
-  narrowColumn: { flexGrow: 41, flexBasis: 0 },
-  wideColumn: { flex: 59, gap: spacing.xs },
+  row: { height: 178, flexDirection: 'row', gap: spacing.xs },
+  narrowColumn: { width: '39%', flexGrow: 0 },
+  wideColumn: { flex: 1, gap: spacing.xs },
   card: { flexGrow: 1, justifyContent: 'space-between' },
   centered: { alignSelf: 'center' },
   credits: { marginVertical: spacing.sm },
