@@ -77,12 +77,12 @@ class Stack:
         options = self.options
         flag = "--ambient-events" if options.has_ambient_events else "--no-ambient-events"
         arguments = f"{options.host} {options.api_port + 1} {options.symbol_count} {flag}"
-        self._start_module("upstream", "dev.upstream", arguments)
+        self.start_module("upstream", "dev.upstream", arguments)
         self.wait_for_url(f"{self.upstream_url}/control/clock")
 
     def start_command(self, name: str, arguments: str) -> None:
         """Start `tidemark <arguments>` with the stand-ins handed in."""
-        self._start_module(name, "dev.cli", arguments)
+        self.start_module(name, "dev.cli", arguments)
 
     def start_process(self, name: str, command: list[str], working_directory: Path) -> None:
         self.processes[name] = subprocess.Popen(
@@ -120,7 +120,7 @@ class Stack:
             except subprocess.TimeoutExpired:
                 kill_process_tree(process)
 
-    def _start_module(self, name: str, module: str, arguments: str) -> None:
+    def start_module(self, name: str, module: str, arguments: str) -> None:
         command = [sys.executable, "-m", module, *arguments.split()]
         self.start_process(name, command, _SERVER_DIRECTORY)
 

@@ -43,7 +43,13 @@ class CcxtSession:
     def __init__(self, ccxt_id: str, config: VenueConfig, rate_limiter: RateLimiter) -> None:
         self._rate_limiter = rate_limiter
         self.exchange: Any = getattr(ccxt.pro, ccxt_id)(
-            {"enableRateLimit": False, "enableLastHttpResponse": False, "timeout_on_exit": 0}
+            {
+                "enableRateLimit": False,
+                "enableLastHttpResponse": False,
+                "timeout_on_exit": 0,
+                # Also trust the system's certificate authorities, or those in SSL_CERT_FILE.
+                "options": {"include_OS_certificates": True},
+            }
         )
         self.exchange.on_rest_response = _check_retry_after
         if config.rest_url and config.websocket_url:
