@@ -38,7 +38,7 @@ export function CoinDetailPage({ navigation, route }: PageProps<'CoinDetail'>) {
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
-    <Screen>
+    <Screen testID="coin-detail-page">
       <CoinHeader
         symbol={symbol}
         name={instrument?.name}

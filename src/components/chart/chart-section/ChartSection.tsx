@@ -104,6 +104,6 @@ export function ChartSection({ symbol, chart, selection, pricePrecision }: Chart
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xxs },
+  section: { gap: spacing.xxs, paddingTop: spacing.xs },
   placeholder: { justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/tokens';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton/Skeleton';
 
-/** Bar heights in percent of the plot. They are bottom-aligned, so that none reads as a price. */
+/** In percent of the skeleton's height. */
 const BAR_HEIGHTS = [28, 36, 32, 44, 52, 46, 58, 50, 62, 70, 60, 66, 54, 64, 74, 68];
 
 export function ChartSkeleton({ height }: { height: number }) {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { OverlayName, OverlayToggles } from '../../../hooks/useChartPreferences';
+import { spacing } from '../../../styles/tokens';
 import { Chip } from '../../ui/chip/Chip';
-import { ChipRow } from '../../ui/chip/ChipRow';
 
 interface OverlayChipsProps {
   overlays: OverlayToggles;
@@ -15,7 +16,11 @@ export function OverlayChips({ overlays, onChange }: OverlayChipsProps) {
   const { t } = useTranslation('chart');
 
   return (
-    <ChipRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
       {OVERLAY_NAMES.map((name) => (
         <Chip
           key={name}
@@ -25,6 +30,16 @@ export function OverlayChips({ overlays, onChange }: OverlayChipsProps) {
           onPress={() => onChange(name, !overlays[name])}
         />
       ))}
-    </ChipRow>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tighter than `ChipRow`, so that all six fit on most phones.
+  row: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+  },
+});

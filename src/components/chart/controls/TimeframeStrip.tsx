@@ -71,6 +71,7 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const scrollView = useRef<ScrollView>(null);
+  const hasLayout = useRef(false);
   const favourites = useChartPreferences(({ favouriteIntervals }) => favouriteIntervals);
   const pinned = INTERVALS.filter((interval) => favourites.includes(interval));
   const others = INTERVALS.filter((interval) => !favourites.includes(interval));
@@ -87,9 +88,8 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
     );
   }
 
-  /** Runs on mount and when the pins change, so it also reveals a timeframe that was just pinned. */
-  const hasLayout = useRef(false);
-  function revealSelection({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  /** Scrolls to the selected timeframe on mount, and to the pinned ones when they change. */
+  function scrollAfterLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const selectionEnd = layout.x + (layout.width * (others.indexOf(value) + 1)) / others.length;
     const overflow = others.includes(value) ? selectionEnd + spacing.xxl - windowWidth : 0;
     const x = hasLayout.current ? 0 : Math.max(0, overflow);
@@ -122,6 +122,7 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
             filled={pinned.length > 0}
             label={t('timeframes.help')}
             onPress={showPinHelp}
+            style={styles.pinButton}
           />
           {pinned.length > 0 && (
             <View role="radiogroup" aria-label={t('timeframes.pinned')} style={styles.pinned}>
@@ -133,7 +134,7 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
           <View
             role="radiogroup"
             aria-label={t('timeframes.others')}
-            onLayout={revealSelection}
+            onLayout={scrollAfterLayout}
             style={styles.row}
           >
             {others.map(renderButton)}
@@ -151,8 +152,9 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { paddingHorizontal: spacing.md, gap: spacing.xxs },
+  content: { paddingHorizontal: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
+  pinButton: { marginLeft: -spacing.xxs, marginRight: -spacing.xs },
   pinned: { flexDirection: 'row', paddingRight: spacing.xxs },
   pinnedTrack: {
     position: 'absolute',

@@ -56,12 +56,7 @@ function buildLastPrice(
   };
 }
 
-/** Omits the labels that the last-price label would partly cover. */
-function buildPriceAxis(
-  scale: PriceScale,
-  lastPriceY: number,
-  { layout, pricePrecision }: ChartOptions,
-): Axis {
+function buildPriceAxis(scale: PriceScale, { layout, pricePrecision }: ChartOptions): Axis {
   'worklet';
   const x = layout.plotWidth + layout.axisWidth / 2;
   const labels: Label[] = [];
@@ -70,8 +65,7 @@ function buildPriceAxis(
     const y = getPriceY(price, scale);
     if (y < LABEL_HEIGHT / 2 || y > layout.priceHeight - LABEL_HEIGHT / 2) continue;
     gridPath += buildHorizontalPath(y, layout.plotWidth);
-    const isCovered = y > lastPriceY - LABEL_HEIGHT + 3 && y < lastPriceY + LAST_PRICE_HEIGHT - 3;
-    labels.push({ x, y, text: isCovered ? '' : formatLabelNumber(price, pricePrecision) });
+    labels.push({ x, y, text: formatLabelNumber(price, pricePrecision) });
   }
   return { gridPath, labels };
 }
@@ -121,8 +115,7 @@ export function buildFrame(
   const { overlays, layout } = options;
   const projection = projectSeries(series, viewport, options);
   const { scale } = projection;
-  const lastPrice = buildLastPrice(series, scale, options);
-  const priceAxis = buildPriceAxis(scale, lastPrice.y, options);
+  const priceAxis = buildPriceAxis(scale, options);
   const timeAxis = buildTimeAxis(projection, options);
   const candles = buildCandlePaths(projection);
   const volume = overlays.volume ? buildVolumePaths(projection, layout.priceHeight) : null;
@@ -131,7 +124,7 @@ export function buildFrame(
 
   return {
     projection,
-    lastPrice,
+    lastPrice: buildLastPrice(series, scale, options),
     paths: {
       priceGrid: priceAxis.gridPath,
       timeGrid: timeAxis.gridPath,

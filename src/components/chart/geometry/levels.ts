@@ -44,7 +44,7 @@ export function buildLevelsFrame(
         x: layout.plotWidth - LEVEL_LABEL_WIDTH / 2,
         y,
         text: `×${level.touchCount}`,
-        color: level.price === selectedLevel?.price ? 'accent' : 'textSecondary',
+        color: level.price === selectedLevel?.price ? 'accent' : undefined,
       });
     }
   }

@@ -15,7 +15,7 @@ export const MAX_PRICE_TICK_COUNT = 10;
 
 /** Leaves room for a marker above the highest candle and below the lowest. */
 const VERTICAL_PADDING = 26;
-const MIN_TICK_DISTANCE = 28;
+const MIN_TICK_DISTANCE = 24;
 /** Gives a flat series an axis. */
 const MIN_SPAN_IN_TICK_SIZES = 8;
 

@@ -5,7 +5,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import type { ColorName } from '../../../styles/theme';
 import { Text } from '../../ui/text/Text';
 import { AnimatedText, createTextProps } from '../drawing/AnimatedText';
-import { CHARACTER_WIDTH } from '../geometry/labelText';
+import { CHARACTER_WIDTH, LABEL_HEIGHT } from '../geometry/labelText';
 import type { Legend, LegendField } from '../geometry/legend';
 
 interface LegendItemProps {
@@ -29,7 +29,7 @@ export function LegendItem({ legend, field, label, characterCount, color }: Lege
   return (
     <View style={styles.item}>
       {label !== undefined && (
-        <Text variant="micro" color="textMuted" mono allowFontScaling={false}>
+        <Text variant="micro" color="textMuted" mono allowFontScaling={false} style={styles.label}>
           {label}
         </Text>
       )}
@@ -42,4 +42,7 @@ export function LegendItem({ legend, field, label, characterCount, color }: Lege
   );
 }
 
-const styles = StyleSheet.create({ item: { flexDirection: 'row', alignItems: 'center', gap: 3 } });
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  label: { lineHeight: LABEL_HEIGHT },
+});

@@ -41,6 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: -spacing.lg,
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.xs,
-    backgroundColor: `${colors.background}CC`,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceRaised,
   },
 }));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import type { DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { fontFamilies, radii } from '../../../styles/tokens';
 import { DrawingLabels } from '../drawing/DrawingLabels';
+import { selectAxisLabels } from '../geometry/axisLabels';
 import type { CrosshairFrame } from '../geometry/crosshair';
 import type { ChartFrame } from '../geometry/frame';
 import { MAX_LEVEL_LABEL_COUNT, MAX_TOUCH_LABEL_COUNT } from '../geometry/levels';
@@ -21,7 +22,8 @@ interface ChartLabelsProps {
 
 export function ChartLabels({ frame, crosshairFrame, options, lastPriceLabel }: ChartLabelsProps) {
   const styles = useStyles();
-  const axis = { drawing: frame, color: 'textMuted' } as const;
+  const axisLabels = useDerivedValue(() => selectAxisLabels(frame.get(), crosshairFrame.get()));
+  const axis = { drawing: axisLabels, color: 'textMuted' } as const;
   const crosshair = { drawing: crosshairFrame, color: 'text', style: styles.crosshair } as const;
 
   return (
@@ -29,8 +31,9 @@ export function ChartLabels({ frame, crosshairFrame, options, lastPriceLabel }: 
       <DrawingLabels {...axis} group="priceAxis" maxCount={MAX_PRICE_TICK_COUNT} />
       <DrawingLabels {...axis} group="timeAxis" maxCount={MAX_TIME_TICK_COUNT} />
       <DrawingLabels
-        {...axis}
+        drawing={frame}
         group="levels"
+        color="textSecondary"
         maxCount={Math.min(options.levels.length, MAX_LEVEL_LABEL_COUNT)}
       />
       {lastPriceLabel}

@@ -46,9 +46,13 @@ export function useChartState(
 
   // Writing the limit back also stops a fling that has reached it.
   useAnimatedReaction(
-    () => viewport.get().rightIndex !== rightIndex.get(),
-    (isOutOfRange) => {
-      if (isOutOfRange) rightIndex.set(viewport.get().rightIndex);
+    () => {
+      const requested = { rightIndex: rightIndex.get(), step: step.get() };
+      const limited = clampViewport(requested, series.get(), plotWidth);
+      return limited.rightIndex === requested.rightIndex ? null : limited.rightIndex;
+    },
+    (limit) => {
+      if (limit !== null) rightIndex.set(limit);
     },
   );
 
@@ -60,11 +64,12 @@ export function useChartState(
     function replaceSeries(next: PlotSeries): void {
       'worklet';
       const { lastIndex } = series.get();
-      // The view follows new candles only while the latest one is in it.
-      if (next.lastIndex !== lastIndex && rightIndex.get() >= lastIndex) {
-        rightIndex.set(rightIndex.get() + next.lastIndex - lastIndex);
-      }
+      const previousRightIndex = rightIndex.get();
       series.set(next);
+      // The view follows new candles only while the latest one is in it.
+      if (next.lastIndex !== lastIndex && previousRightIndex >= lastIndex) {
+        rightIndex.set(previousRightIndex + next.lastIndex - lastIndex);
+      }
     }
 
     let copiedHistory = initial.history;

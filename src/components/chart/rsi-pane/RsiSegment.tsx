@@ -4,6 +4,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { useTheme } from '../../../context/ThemeContext';
+import { BARE_CHART_PROPS, CHART_TOP_OFFSET } from '../../ui/area-chart/bareChart';
 import { getRsiY } from '../geometry/priceScale';
 import type { ChartLayout } from '../geometry/types';
 import { getCandleX, type Viewport } from '../geometry/viewport';
@@ -19,9 +20,6 @@ interface RsiSegmentProps {
 }
 
 export const RSI_LINE_WIDTH = 1.2;
-
-/** gifted-charts draws its plot this far below its own top edge. */
-const LIBRARY_TOP_OFFSET = 10;
 
 function arePropsEqual(previous: RsiSegmentProps, next: RsiSegmentProps): boolean {
   return (
@@ -56,6 +54,7 @@ export const RsiSegment = memo(function RsiSegment({
     <Animated.View testID="chart-rsi-segment" style={[styles.segment, { width }, placement]}>
       {/* The library mounts label views for each point of `data`, and none for `data2`. */}
       <LineChart
+        {...BARE_CHART_PROPS}
         data2={values.map((rsi) => ({ value: rsiHeight - getRsiY(rsi, rsiHeight) }))}
         color2={colors.accent}
         thickness2={RSI_LINE_WIDTH}
@@ -64,19 +63,12 @@ export const RsiSegment = memo(function RsiSegment({
         maxValue={rsiHeight}
         spacing={drawnStep}
         initialSpacing={drawnStep / 2}
-        endSpacing={0}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        hideAxesAndRules
-        hideYAxisText
         hideDataPoints
-        disableScroll
       />
     </Animated.View>
   );
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  segment: { position: 'absolute', top: -LIBRARY_TOP_OFFSET, left: 0 },
+  segment: { position: 'absolute', top: -CHART_TOP_OFFSET, left: 0 },
 });

@@ -55,12 +55,14 @@ export function LevelRow(props: LevelRowProps) {
       >
         <View style={[styles.line, isSelected && styles.selectedLine, { height: lineHeight }]} />
         <Money value={level.price} precision={pricePrecision} mono />
-        <Text variant="caption" color="textSecondary" style={styles.touches}>
-          {touches}
-        </Text>
-        <Text variant="caption" color="textMuted" align="right" style={styles.lastTouch}>
-          {lastTouch}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" color="textSecondary">
+            {touches}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {lastTouch}
+          </Text>
+        </View>
       </Touchable>
       {isSelected && (
         <View style={styles.touchTimes}>
@@ -78,14 +80,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 10,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
   },
   line: { width: 20, borderRadius: radii.pill, backgroundColor: colors.textMuted },
   selectedLine: { backgroundColor: colors.accent },
-  touches: { flexGrow: 1 },
-  lastTouch: { flexShrink: 1 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
   touchTimes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
