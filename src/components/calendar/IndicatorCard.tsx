@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useEffectiveWidth } from '../../hooks/useEffectiveWidth';
+import { useIsCompact } from '../../hooks/useEffectiveWidth';
 import { useIsIndicatorAlertOn } from '../../hooks/useIndicatorAlert';
 import { useLanguage } from '../../i18n/i18n';
 import type { Indicator } from '../../services/api/types';
@@ -33,15 +33,13 @@ interface IndicatorCardProps {
 }
 
 const CHEVRON_SIZE = 16;
-/** Below this width, the chevron's space goes to the text. */
-const MIN_CHEVRON_WIDTH = 350;
 
 export function IndicatorCard({ indicator, now, isTarget, onAlertPress }: IndicatorCardProps) {
   const { t } = useTranslation('home');
   const language = useLanguage();
   const { code, latestValue, impactScore, stars } = indicator;
   const isAlertOn = useIsIndicatorAlertOn(code);
-  const hasChevron = useEffectiveWidth() >= MIN_CHEVRON_WIDTH;
+  const isCompact = useIsCompact();
   const [isExpanded, setIsExpanded] = useState(false);
   if (isTarget && !isExpanded) setIsExpanded(true);
 
@@ -75,14 +73,16 @@ export function IndicatorCard({ indicator, now, isTarget, onAlertPress }: Indica
           aria-label={description.filter(Boolean).join(', ')}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.summary}
+          style={[styles.summary, isCompact && styles.compactSummary]}
         >
           <CountdownTile status={status} />
-          <View style={styles.labels}>
+          <View style={[styles.labels, isCompact && styles.compactLabels]}>
             <Text weight="semibold">{name}</Text>
             {showsValue ? (
               <Text variant="caption" color="textMuted">
-                {schedule} · {t('calendar.latest')}
+                {schedule}
+                {isCompact ? '\n' : ' · '}
+                {t('calendar.latest')}
                 {'\u00A0'}
                 <Text weight="semibold" color="text">
                   {value}
@@ -100,7 +100,7 @@ export function IndicatorCard({ indicator, now, isTarget, onAlertPress }: Indica
               </Text>
             </View>
           </View>
-          {hasChevron && <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={CHEVRON_SIZE} />}
+          {!isCompact && <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={CHEVRON_SIZE} />}
         </Touchable>
         {/* A sibling of the summary, because screen readers skip a button inside a button. */}
         <IconButton
@@ -110,7 +110,7 @@ export function IndicatorCard({ indicator, now, isTarget, onAlertPress }: Indica
           filled={isAlertOn}
           label={t(isAlertOn ? 'calendar.alertsOn' : 'calendar.alertsOff', { name })}
           onPress={onAlertPress}
-          style={[styles.bell, hasChevron && styles.bellBeforeChevron]}
+          style={[styles.bell, !isCompact && styles.bellBeforeChevron]}
         />
       </View>
       {isExpanded && <ReleaseHistory indicator={indicator} />}
@@ -122,6 +122,8 @@ const styles = StyleSheet.create({
   header: { justifyContent: 'center' },
   summary: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   labels: { flex: 1, gap: 1, marginLeft: spacing.sm, marginRight: MIN_TOUCH_SIZE - spacing.sm },
+  compactSummary: { paddingHorizontal: spacing.xs },
+  compactLabels: { marginLeft: spacing.xs },
   impact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

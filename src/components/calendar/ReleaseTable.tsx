@@ -2,7 +2,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useEffectiveWidth } from '../../hooks/useEffectiveWidth';
+import { useIsCompact } from '../../hooks/useEffectiveWidth';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguage } from '../../i18n/i18n';
 import type { Indicator, ReleaseRecord } from '../../services/api/types';
@@ -16,7 +16,6 @@ import { Text } from '../ui/text/Text';
 import { Touchable } from '../ui/touchable/Touchable';
 import { ReleasePathChart } from './ReleasePathChart';
 
-const MIN_REGULAR_TEXT_WIDTH = 370;
 /** Five columns cannot wrap, so their text grows only as far as it fits. */
 const CELL_PROPS = { maxFontSizeMultiplier: 1.3, adjustsFontSizeToFit: true };
 
@@ -60,7 +59,7 @@ function ReleaseRow({ indicator, record, isStriped, isSelected, onPress }: Relea
   const language = useLanguage();
   const styles = useStyles();
   const { describeChange } = useFormatters();
-  const variant = useEffectiveWidth() >= MIN_REGULAR_TEXT_WIDTH ? 'caption' : 'micro';
+  const variant = useIsCompact() ? 'micro' : 'caption';
   const props = { ...CELL_PROPS, variant, numberOfLines: 1 } as const;
   const value = formatIndicatorValue(record.value, indicator, language);
 

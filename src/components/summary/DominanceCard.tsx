@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { useEffectiveWidth } from '../../hooks/useEffectiveWidth';
+import { useIsCompact } from '../../hooks/useEffectiveWidth';
 import type { MarketSummary } from '../../services/api/types';
 import { radii, spacing } from '../../styles/tokens';
 import { formatPercent } from '../../utils/formatNumber';
 import { Text } from '../ui/text/Text';
 import { FigureCaption, FigureCard, type FigureStatus } from './FigureCard';
-
-const MIN_LARGE_FIGURE_WIDTH = 360;
 
 export function DominanceCard({
   summary,
@@ -20,7 +18,7 @@ export function DominanceCard({
 }) {
   const { t } = useTranslation('home', { keyPrefix: 'summary.dominance' });
   const { colors } = useTheme();
-  const variant = useEffectiveWidth() >= MIN_LARGE_FIGURE_WIDTH ? 'subheading' : 'body';
+  const variant = useIsCompact() ? 'body' : 'subheading';
   const shares = [
     { name: t('shares.btc'), percent: summary.btcDom, color: colors.highlight },
     { name: t('shares.usdt'), percent: summary.usdtDom, color: colors.info },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useEffectiveWidth';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { FigureSource } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
@@ -31,12 +32,13 @@ interface FigureCardProps {
 export function FigureCard({ title, info, source, accessory, children }: FigureCardProps) {
   const { t } = useTranslation('home');
   const { formatTimestamp } = useFormatters();
+  const isCompact = useIsCompact();
   const sourceNote =
     source &&
     t('summary.sourceNote', { name: source.name, time: formatTimestamp(source.updatedAt) });
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text variant="caption" weight="medium" color="textMuted">
@@ -68,6 +70,7 @@ export function FigureCaption({ status, caption }: { status: FigureStatus; capti
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxs },
+  compactCard: { paddingHorizontal: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: 2, zIndex: 1 },
   titles: {
     flex: 1,
