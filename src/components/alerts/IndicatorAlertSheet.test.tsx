@@ -61,6 +61,16 @@ test('a failed save shows a toast and the previous values', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
+test('with alerts off, the sheet offers to turn them on', async () => {
+  const { user, api } = await renderSheet({ areAlertsOn: false });
+
+  await user.press(screen.getByRole('button', { name: 'Turn on' }));
+
+  await waitFor(() => expect(screen.queryByText('Push alerts are off')).toBeNull());
+  expect(api.record).toBeDefined();
+});
+
+// Keep this test last: the switch to fake timers discards work that the app has scheduled.
 test('a save without a response fails after 10 s', async () => {
   const { user, api } = await renderSheet();
   api.stall('PUT', '/v1/device');
@@ -74,13 +84,4 @@ test('a save without a response fails after 10 s', async () => {
 
   expect(screen.getByText('Couldn’t save the alert')).toBeOnTheScreen();
   expect(useAlertPreferences.getState().indicatorAlerts).toEqual([]);
-});
-
-test('with alerts off, the sheet offers to turn them on', async () => {
-  const { user, api } = await renderSheet({ areAlertsOn: false });
-
-  await user.press(screen.getByRole('button', { name: 'Turn on' }));
-
-  await waitFor(() => expect(screen.queryByText('Push alerts are off')).toBeNull());
-  expect(api.record).toBeDefined();
 });
