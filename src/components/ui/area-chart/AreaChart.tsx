@@ -46,7 +46,8 @@ export const AreaChart = memo(function AreaChart({
   );
   const baselineElevation = baseline === undefined ? undefined : elevations.pop();
   const markerElevation = markerIndex === undefined ? undefined : elevations[markerIndex];
-  const getX = (index: number) => PLOT_INSET + (positions[index] ?? 1) * (width - 2 * PLOT_INSET);
+  const getX = (index: number) =>
+    PLOT_INSET + (positions[index] ?? positions.at(-1) ?? 0) * (width - 2 * PLOT_INSET);
   const markerX = getX(markerIndex ?? 0);
 
   return (

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEffectiveWidth } from '../../../hooks/useEffectiveWidth';
 import type { WhaleTrade } from '../../../services/api/types';
 import { formatChange, formatCurrency, formatPrice } from '../../../utils/formatNumber';
 import { Text } from '../../ui/text/Text';
@@ -13,13 +14,17 @@ interface WhaleRowProps {
   onPress: (trade: WhaleTrade) => void;
 }
 
+/** Below this width the full pending text would wrap, and the row would shrink on its label. */
+const NARROW_WIDTH = 350;
+
 export const WhaleRow = memo(function WhaleRow({ trade, onPress }: WhaleRowProps) {
   const { t } = useTranslation('whales');
+  const isNarrow = useEffectiveWidth() < NARROW_WIDTH;
 
   function getDetail(): string {
     if (trade.market === 'spot')
       return t('row.atPrice', { price: formatCurrency(formatPrice(trade.price)) });
-    if (trade.isPending) return t('row.oiPending');
+    if (trade.isPending) return t(isNarrow ? 'row.oiPendingShort' : 'row.oiPending');
     if (trade.oiDelta === null) return t('row.oiUnconfirmed');
     return t('row.oiChange', { change: formatChange(trade.oiDelta) });
   }

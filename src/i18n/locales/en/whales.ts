@@ -25,6 +25,7 @@ export const whales = {
     atPrice: 'at {{price}}',
     oiChange: 'OI {{change}}',
     oiPending: 'checking open interest',
+    oiPendingShort: 'checking OI',
     oiUnconfirmed: 'OI not confirmed',
   },
   feed: {
@@ -48,7 +49,7 @@ export const whales = {
       'The value of whale trades in the chosen time, by label. A spot trade is only a buy or a sell.\n\nA futures label is inferred from open interest (OI), the size of all open positions. A buy while it rises is a new long, and a buy while it falls is a short closed. Sells mirror that.\n\nOpen interest counts every trader, so a label describes the market around the trade. When the change is too small or unknown, the trade has no direction.',
     longsLiquidated: 'Longs liquidated',
     shortsLiquidated: 'Shorts liquidated',
-    lowerBound: 'Lower bounds · {{minutes}} min per bar',
+    lowerBound: 'Lower bounds · {{minutes}} min bars',
     liquidationsInfo:
       'A liquidation is a futures position that the exchange closed by force. A liquidated long is a forced sell, and a liquidated short a forced buy.\n\nSome exchanges publish only a sample of their liquidations, so the true totals can be higher.\n\n“Large” lists only those that reach the coin’s whale minimum.',
     chartLabel: 'Liquidations over time: at least {{longs}} in longs and {{shorts}} in shorts',

@@ -28,6 +28,7 @@ export const whales: Translation<typeof english> = {
     atPrice: '체결가 {{price}}',
     oiChange: '미결제약정 {{change}}',
     oiPending: '미결제약정 확인 중',
+    oiPendingShort: '미결제약정 확인 중',
     oiUnconfirmed: '미결제약정 확인 불가',
   },
   feed: {
