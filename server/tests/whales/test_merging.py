@@ -3,6 +3,7 @@ from decimal import Decimal
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from msgspec.structs import replace
 
 from tests.support.market_data import build_fill
 from tests.support.whales import merge_fills
@@ -33,7 +34,7 @@ def test_trade_is_reported_on_crossing_the_threshold_and_when_it_grows():
 def test_fills_with_different_keys_are_not_merged(difference):
     first_fill = build_fill(600_000, time=1)
 
-    assert list_notionals(first_fill, first_fill._replace(trade_id=2, **difference)) == []
+    assert list_notionals(first_fill, replace(first_fill, trade_id=2, **difference)) == []
 
 
 @pytest.mark.parametrize(
@@ -57,7 +58,7 @@ def test_trade_that_arrives_after_a_later_one_is_still_found():
 
 
 def test_price_is_the_average_by_quantity_at_the_tick_precision():
-    second_fill = build_fill(1_000_000, 2)._replace(price=Decimal(101))
+    second_fill = replace(build_fill(1_000_000, 2), price=Decimal(101))
 
     trade = build_whale_trade(merge_fills([build_fill(500_000), second_fill])[-1], 2)
 

@@ -48,27 +48,28 @@ class FillMerger:
         self._accumulators: dict[tuple[Market, str, TradeSide], _Accumulator] = {}
 
     def add_fill(self, fill: Fill) -> None:
-        market, symbol, trade_id, time, side, price, quantity = fill
-        accumulator = self._accumulators.get((market, symbol, side))
+        key = (fill.market, fill.symbol, fill.side)
+        trade_id, time, quantity = fill.trade_id, fill.time, fill.quantity
+        accumulator = self._accumulators.get(key)
         if accumulator is None:
-            accumulator = self._accumulators[market, symbol, side] = _Accumulator(symbol)
+            accumulator = self._accumulators[key] = _Accumulator(fill.symbol)
         elif time < accumulator.time:
             # An earlier fill must not end the current trade, which may still grow.
-            accumulator.late_fills = accumulator.late_fills or _Accumulator(symbol)
+            accumulator.late_fills = accumulator.late_fills or _Accumulator(fill.symbol)
             accumulator = accumulator.late_fills
 
         if time != accumulator.time:
             accumulator.time = time
             accumulator.trade_ids = {trade_id}
-            accumulator.notional = price * quantity
+            accumulator.notional = fill.price * quantity
             accumulator.quantity = quantity
         elif trade_id in accumulator.trade_ids:
             return
         else:
             accumulator.trade_ids.add(trade_id)
-            accumulator.notional += price * quantity
+            accumulator.notional += fill.price * quantity
             accumulator.quantity += quantity
 
         if accumulator.notional >= accumulator.threshold:
             totals = (accumulator.notional, accumulator.quantity, len(accumulator.trade_ids))
-            self._on_whale_trade(MergedTrade(market, symbol, side, time, *totals))
+            self._on_whale_trade(MergedTrade(*key, time, *totals))

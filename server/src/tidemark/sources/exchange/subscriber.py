@@ -9,7 +9,6 @@ from typing import Any
 
 import aiohttp
 import ccxt
-import orjson
 import structlog
 
 from tidemark.core.clock import Clock
@@ -167,7 +166,7 @@ class Subscriber:
         try:
             if frame == "pong":
                 return
-            message = orjson.loads(frame)
+            message = self._channel.decode_frame(frame)
             if "data" not in message:
                 self._handle_response(message)
                 return

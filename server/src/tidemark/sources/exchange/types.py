@@ -8,7 +8,9 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
-from typing import Literal, NamedTuple, Protocol
+from typing import Literal, Protocol
+
+import msgspec
 
 from tidemark.core.intervals import Interval
 from tidemark.core.trading import Market, PositionSide, TradeSide
@@ -81,8 +83,8 @@ class Liquidation:
     quantity: Decimal
 
 
-class Fill(NamedTuple):
-    """One execution. A tuple, because a frozen dataclass is slower to build on this hot path."""
+class Fill(msgspec.Struct, frozen=True, gc=False):
+    """One execution. A struct, which is several times faster to build than a dataclass."""
 
     market: Market
     symbol: str

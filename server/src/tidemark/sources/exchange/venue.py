@@ -6,6 +6,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any, Protocol
 
+import orjson
+
 from tidemark.core.intervals import Interval
 from tidemark.core.trading import Market
 from tidemark.sources.exchange.listings import Listing, SymbolMapping
@@ -43,6 +45,8 @@ class Channel:
     # Takes a frame without data, and tells whether it refuses a request.
     is_error: Callable[[Any], bool]
     request_interval_seconds: float = 0
+    # Returns the mapping that `parse_message` or `is_error` takes.
+    decode_frame: Callable[[str | bytes], Any] = orjson.loads
 
 
 @dataclass(frozen=True, slots=True)

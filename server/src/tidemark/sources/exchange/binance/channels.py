@@ -1,9 +1,13 @@
 """Binance's combined streams."""
 
 from collections.abc import Sequence
+from dataclasses import replace
+from decimal import Decimal
 from functools import partial
 from itertools import count
-from typing import Any
+from typing import Any, TypedDict
+
+import msgspec
 
 from tidemark.core.intervals import Interval
 from tidemark.core.trading import Market, PositionSide
@@ -25,25 +29,45 @@ _LIQUIDATED_SIDES: dict[str, PositionSide] = {"SELL": "long", "BUY": "short"}
 _request_ids = count(1)
 
 
+class _Trade(msgspec.Struct, gc=False):
+    market_id: str = msgspec.field(name="s")
+    id: int = msgspec.field(name="a")
+    time: int = msgspec.field(name="T")
+    is_buyer_maker: bool = msgspec.field(name="m")
+    price: Decimal = msgspec.field(name="p")
+    quantity: Decimal = msgspec.field(name="q")
+
+
+class _TradeMessage(TypedDict, total=False):
+    data: _Trade
+    error: Any
+    code: Any
+
+
+# Trades are most of the traffic. A typed decoder skips their unused fields and builds no dict.
+_decode_trade_frame = msgspec.json.Decoder(_TradeMessage).decode
+
+
 def build_channels(exchange: Any, market: Market) -> list[Channel]:
-    streams: list[tuple[StreamKind, str, Parser]]
-    if market == "spot":
-        raw_stream_url = exchange.get_ws_url("spot", "market")
-        streams = [(StreamKind.SPOT_FILLS, "aggTrade", partial(parse_fills, "spot"))]
-    else:
-        raw_stream_url = exchange.get_ws_url("linear", "market")
-        streams = [
-            (StreamKind.FUTURES_FILLS, "aggTrade", partial(parse_fills, "futures")),
-            (StreamKind.LIQUIDATIONS, "forceOrder", parse_liquidations),
-            (StreamKind.CANDLES, "kline_1m", parse_candles),
-            (StreamKind.TICKERS, "miniTicker", parse_tickers),
-        ]
+    raw_stream_url = exchange.get_ws_url("spot" if market == "spot" else "linear", "market")
     url = raw_stream_url.removesuffix("/ws") + "/stream"
+
+    def build_channel(kind: StreamKind, stream_name: str, parser: Parser) -> Channel:
+        build_requests = partial(_build_requests, stream_name)
+        return Channel(kind, url, build_requests, parser, _is_error, _REQUEST_INTERVAL_SECONDS)
+
+    fill_kind = StreamKind.SPOT_FILLS if market == "spot" else StreamKind.FUTURES_FILLS
+    fills = replace(
+        build_channel(fill_kind, "aggTrade", partial(parse_fills, market)),
+        decode_frame=_decode_trade_frame,
+    )
+    if market == "spot":
+        return [fills]
     return [
-        Channel(
-            kind, url, partial(_build_requests, name), parser, _is_error, _REQUEST_INTERVAL_SECONDS
-        )
-        for kind, name, parser in streams
+        fills,
+        build_channel(StreamKind.LIQUIDATIONS, "forceOrder", parse_liquidations),
+        build_channel(StreamKind.CANDLES, "kline_1m", parse_candles),
+        build_channel(StreamKind.TICKERS, "miniTicker", parse_tickers),
     ]
 
 
@@ -64,19 +88,21 @@ def _is_error(message: Any) -> bool:
     return "error" in message or "code" in message
 
 
-def parse_fills(market: Market, message: Any, mappings: Mappings) -> Sequence[Fill]:
+def parse_fills(market: Market, message: _TradeMessage, mappings: Mappings) -> Sequence[Fill]:
     trade = message["data"]
-    mapping = mappings.get(trade["s"])
+    mapping = mappings.get(trade.market_id)
     if mapping is None:
         return ()
+    if not (trade.price.is_finite() and trade.quantity.is_finite()):
+        raise ValueError(f"expected a finite price and quantity, got {trade!r}")
     fill = Fill(
         market,
         mapping.symbol,
-        int(trade["a"]),
-        int(trade["T"]),
-        "sell" if trade["m"] else "buy",  # `m`: the buyer is the maker.
-        parse_decimal(trade["p"]) * mapping.price_factor,
-        parse_decimal(trade["q"]) * mapping.quantity_factor,
+        trade.id,
+        trade.time,
+        "sell" if trade.is_buyer_maker else "buy",
+        trade.price * mapping.price_factor,
+        trade.quantity * mapping.quantity_factor,
     )
     return (fill,)
 
