@@ -26,16 +26,18 @@ interface TimeframeButtonProps {
   isSelected: boolean;
   isPinned: boolean;
   onPress: () => void;
+  onTogglePin: () => void;
 }
 
-function TimeframeButton({ interval, isSelected, isPinned, onPress }: TimeframeButtonProps) {
+function TimeframeButton({
+  interval,
+  isSelected,
+  isPinned,
+  onPress,
+  onTogglePin,
+}: TimeframeButtonProps) {
   const { t } = useTranslation('chart');
   const styles = useStyles();
-
-  function togglePin(): void {
-    triggerImpactHaptic();
-    toggleFavouriteInterval(interval);
-  }
 
   return (
     <Touchable
@@ -45,9 +47,9 @@ function TimeframeButton({ interval, isSelected, isPinned, onPress }: TimeframeB
       accessibilityActions={[
         { name: 'togglePin', label: t(isPinned ? 'timeframes.unpin' : 'timeframes.pin') },
       ]}
-      onAccessibilityAction={togglePin}
+      onAccessibilityAction={onTogglePin}
       onPress={onPress}
-      onLongPress={togglePin}
+      onLongPress={onTogglePin}
       style={styles.target}
     >
       <View style={[styles.button, isSelected && styles.selected]}>
@@ -76,6 +78,12 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
   const pinned = INTERVALS.filter((interval) => favourites.includes(interval));
   const others = INTERVALS.filter((interval) => !favourites.includes(interval));
 
+  function togglePin(interval: Interval): void {
+    triggerImpactHaptic();
+    toggleFavouriteInterval(interval);
+    if (!favourites.includes(interval)) scrollView.current?.scrollTo({ x: 0 });
+  }
+
   function renderButton(interval: Interval) {
     return (
       <TimeframeButton
@@ -84,17 +92,18 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
         isSelected={interval === value}
         isPinned={favourites.includes(interval)}
         onPress={() => onChange(interval)}
+        onTogglePin={() => togglePin(interval)}
       />
     );
   }
 
-  /** Scrolls to the selected timeframe on mount, and to the pinned ones when they change. */
-  function scrollAfterLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const selectionEnd = layout.x + (layout.width * (others.indexOf(value) + 1)) / others.length;
-    const overflow = others.includes(value) ? selectionEnd + spacing.xxl - windowWidth : 0;
-    const x = hasLayout.current ? 0 : Math.max(0, overflow);
-    scrollView.current?.scrollTo({ x, animated: hasLayout.current });
+  function revealInitialSelection({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const isFirstLayout = !hasLayout.current;
     hasLayout.current = true;
+    if (!isFirstLayout || !others.includes(value)) return;
+    const selectionEnd = layout.x + (layout.width * (others.indexOf(value) + 1)) / others.length;
+    const overflow = selectionEnd + spacing.xxl - windowWidth;
+    if (overflow > 0) scrollView.current?.scrollTo({ x: overflow, animated: false });
   }
 
   function showPinHelp(): void {
@@ -134,7 +143,7 @@ export function TimeframeStrip({ value, onChange }: TimeframeStripProps) {
           <View
             role="radiogroup"
             aria-label={t('timeframes.others')}
-            onLayout={scrollAfterLayout}
+            onLayout={revealInitialSelection}
             style={styles.row}
           >
             {others.map(renderButton)}
