@@ -11,7 +11,12 @@ from tidemark.core.clock import HOUR_MS, MINUTE_MS
 from tidemark.ingest.instruments import InstrumentRefresher
 from tidemark.ingest.open_interest import OpenInterestSampler
 from tidemark.markets.repository import list_tracked_symbols
-from tidemark.sources.exchange.types import OpenInterest, TemporaryExchangeError, UnknownSymbolError
+from tidemark.sources.exchange.types import (
+    ExchangeError,
+    OpenInterest,
+    TemporaryExchangeError,
+    UnknownSymbolError,
+)
 
 
 class FakeExchange:
@@ -83,12 +88,22 @@ async def test_failure_of_one_symbol_does_not_affect_another(sampler, samples, e
     assert [sample.symbol for sample in samples] == ["ETHUSDT"]
 
 
-async def test_unknown_symbol_requests_a_refresh(sampler, exchange, refresh_requests):
-    exchange.errors["ETHUSDT"] = UnknownSymbolError("ETHUSDT")
+@pytest.mark.parametrize(
+    ("error", "request_count"),
+    [
+        (UnknownSymbolError("ETHUSDT"), 1),
+        (ExchangeError("Invalid symbol status."), 1),
+        (TemporaryExchangeError(), 0),
+    ],
+)
+async def test_only_a_refused_symbol_requests_a_refresh(
+    sampler, exchange, refresh_requests, error, request_count
+):
+    exchange.errors["ETHUSDT"] = error
 
     await sampler.sample_symbols()
 
-    assert refresh_requests
+    assert len(refresh_requests) == request_count
 
 
 @pytest.mark.parametrize(("is_requested", "delay_ms"), [(False, HOUR_MS), (True, MINUTE_MS)])

@@ -11,7 +11,7 @@ from tidemark.sources.exchange.types import (
     ExchangeClient,
     ExchangeError,
     OpenInterest,
-    UnknownSymbolError,
+    TemporaryExchangeError,
 )
 
 # After one missed sample, every instant is still within the classifier's tolerance of another.
@@ -32,12 +32,12 @@ class OpenInterestSampler:
         exchange: ExchangeClient,
         clock: Clock,
         on_sample: Callable[[OpenInterest], None],
-        on_unknown_symbol: Callable[[], None],
+        on_refused_symbol: Callable[[], None],
     ) -> None:
         self._exchange = exchange
         self._clock = clock
         self._on_sample = on_sample
-        self._on_unknown_symbol = on_unknown_symbol
+        self._on_refused_symbol = on_refused_symbol
         self._symbols: Collection[str] = ()
         self._streamed_samples: dict[str, OpenInterest] = {}
         self._semaphore = asyncio.Semaphore(_MAX_CONCURRENT_REQUESTS)
@@ -77,8 +77,9 @@ class OpenInterestSampler:
         try:
             async with self._semaphore:
                 return await self._exchange.fetch_open_interest(symbol)
-        except UnknownSymbolError:
-            self._on_unknown_symbol()
         except ExchangeError as error:
             logger.debug("open interest request failed", symbol=symbol, reason=str(error))
+            # A delisted symbol is refused with codes that ccxt does not map to an unknown symbol.
+            if not isinstance(error, TemporaryExchangeError):
+                self._on_refused_symbol()
         return None
