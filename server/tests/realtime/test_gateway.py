@@ -2,11 +2,14 @@ import pytest
 import socketio
 from hypothesis import given
 from hypothesis import strategies as st
+from websockets.asyncio.client import connect
+from websockets.exceptions import ConnectionClosedError
 
 from tests.support.api_server import serve_api
 from tidemark.core.errors import ApiError
 from tidemark.core.intervals import Interval
 from tidemark.markets.repository import replace_instruments
+from tidemark.realtime.frames import MAX_UNSENT_BYTES
 from tidemark.realtime.gateway import MAX_SUBSCRIPTIONS_PER_CLIENT, parse_subscription
 from tidemark.realtime.schemas import Subscription, Topic
 from tidemark.sources.exchange.types import Instrument
@@ -39,6 +42,10 @@ async def socket(api_url):
         yield client
 
 
+async def receive_messages(connection, message_count):
+    return [await connection.recv() for _ in range(message_count)]
+
+
 async def test_subscriber_receives_events_in_order(runtime, socket):
     await socket.call("subscribe", {"topic": "whales"})
 
@@ -66,6 +73,29 @@ async def test_repeated_subscribe_delivers_once(runtime, socket):
     await runtime.publisher.publish(Topic.WHALES, "whale", [1, 2])
 
     assert [(await socket.receive(timeout=20))[1] for _ in range(2)] == [1, 2]
+
+
+async def test_client_that_falls_behind_is_dropped_without_delaying_others(
+    runtime, api_url, socket
+):
+    url = api_url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
+    async with connect(url, proxy=None) as stalled_client:
+        for packet in ("40", '420["subscribe",{"topic":"summary"}]'):
+            await stalled_client.recv()
+            await stalled_client.send(packet)
+        assert '"ok":true' in await stalled_client.recv()
+        stalled_client.transport.pause_reading()
+        await socket.call("subscribe", {"topic": "summary"})
+        payload = "x" * (MAX_UNSENT_BYTES // 8)
+
+        # The kernel's socket buffers hold some megabytes as well.
+        for _ in range(64):
+            await runtime.publisher.publish(Topic.SUMMARY, "summary", [payload])
+            assert await socket.receive(timeout=20) == ["summary", payload]
+
+        stalled_client.transport.resume_reading()
+        with pytest.raises(ConnectionClosedError):
+            await receive_messages(stalled_client, 64)
 
 
 async def test_tracked_symbol_is_acknowledged(socket):

@@ -14,6 +14,7 @@ from tidemark.api.limits import RateLimitMiddleware
 from tidemark.api.tracked_symbols import TrackedSymbols
 from tidemark.charts.live_feed import run_candle_feed
 from tidemark.core.config import Settings
+from tidemark.realtime.frames import FrameWritingProtocol
 from tidemark.realtime.gateway import MAX_MESSAGE_BYTES, SocketGateway
 from tidemark.realtime.relay import relay_events
 from tidemark.realtime.server import StallAbortingServer
@@ -39,7 +40,6 @@ async def open_api_app(runtime: Runtime) -> AsyncIterator[ASGIApp]:
         tasks = [
             group.create_task(relay_events(runtime.redis, gateway)),
             group.create_task(run_candle_feed(runtime, gateway)),
-            group.create_task(gateway.drop_backlogged_clients()),
         ]
         yield app
         for task in tasks:
@@ -55,7 +55,7 @@ def create_server(app: ASGIApp, settings: Settings, host: str, port: int) -> uvi
             port=port,
             interface="asgi3",
             lifespan="off",
-            ws="websockets-sansio",
+            ws=FrameWritingProtocol,
             ws_max_size=MAX_MESSAGE_BYTES,
             # Compressing each frame once per client would cost more than sending it.
             ws_per_message_deflate=False,

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Mapping
 
-from pydantic import TypeAdapter
+import msgspec
 
 from tidemark.core.redis import NamespacedRedis
 from tidemark.sources.exchange.types import Candle
@@ -10,7 +10,7 @@ from tidemark.sources.exchange.types import Candle
 RECENT_MINUTE_COUNT = 3
 
 _TTL_SECONDS = 60 * RECENT_MINUTE_COUNT
-_CANDLE_LIST = TypeAdapter(list[Candle])
+_decode_candles = msgspec.json.Decoder(list[Candle]).decode
 
 
 def _build_key(redis: NamespacedRedis, symbol: str) -> str:
@@ -22,9 +22,7 @@ async def save_recent_minutes(
 ) -> None:
     async with redis.client.pipeline(transaction=False) as pipeline:
         for symbol, minutes in minutes_by_symbol.items():
-            pipeline.set(
-                _build_key(redis, symbol), _CANDLE_LIST.dump_json(minutes), ex=_TTL_SECONDS
-            )
+            pipeline.set(_build_key(redis, symbol), msgspec.json.encode(minutes), ex=_TTL_SECONDS)
         await pipeline.execute()
 
 
@@ -34,6 +32,6 @@ async def read_recent_minutes(
     """Return each symbol's candles, oldest first. The list is empty while nothing is streamed."""
     values = await redis.client.mget([_build_key(redis, symbol) for symbol in symbols])
     return {
-        symbol: _CANDLE_LIST.validate_json(value) if value else []
+        symbol: _decode_candles(value) if value else []
         for symbol, value in zip(symbols, values, strict=True)
     }

@@ -1,17 +1,16 @@
 """The Socket.IO server of one API process: subscriptions and encode-once delivery."""
 
-import asyncio
 from collections.abc import Awaitable, Callable, Collection, Mapping, Set
 from http import HTTPStatus
 from typing import Any
 from urllib.parse import urlsplit
 
 import socketio
-from engineio.packet import MESSAGE, Packet
 from pydantic import ValidationError
 
 from tidemark.core.errors import ApiError, describe_validation_errors
 from tidemark.core.schemas import ErrorBody
+from tidemark.realtime.frames import FrameWriter, build_text_frame, get_frame_writer
 from tidemark.realtime.schemas import (
     Acknowledgement,
     ChartSubscription,
@@ -21,11 +20,9 @@ from tidemark.realtime.schemas import (
 
 MAX_SUBSCRIPTIONS_PER_CLIENT = 20
 MAX_MESSAGE_BYTES = 4_096
-MAX_QUEUED_PACKETS = 5_000
 
 _PING_SECONDS = 15
-_BACKLOG_CHECK_SECONDS = 5
-_NAMESPACE = "/"
+_ENGINE_IO_MESSAGE_TYPE = b"4"
 
 SymbolValidator = Callable[[str], Awaitable[None]]
 """Raises ApiError unless the symbol can be subscribed to."""
@@ -50,8 +47,8 @@ class SocketGateway:
     def __init__(self, validate_symbol: SymbolValidator, cors_origins: Collection[str]) -> None:
         self._validate_symbol = validate_symbol
         self._cors_origins = cors_origins
-        # Per subscription, the Engine.IO id of each subscriber by its Socket.IO id.
-        self._subscribers: dict[Subscription, dict[str, str]] = {}
+        # Per subscription, the frame writer of each subscriber by its Socket.IO id.
+        self._subscribers: dict[Subscription, dict[str, FrameWriter]] = {}
         self._subscriptions: dict[str, set[Subscription]] = {}
         self.server = socketio.AsyncServer(
             async_mode="asgi",
@@ -78,21 +75,13 @@ class SocketGateway:
 
     async def broadcast(self, subscription: Subscription, packet: bytes) -> None:
         # `emit` would encode the payload again and start a task per client.
-        message = Packet(MESSAGE, packet.decode())
-        for engine_id in list(self._subscribers.get(subscription, {}).values()):
-            await self.server.eio.send_packet(engine_id, message)
+        frame = build_text_frame(_ENGINE_IO_MESSAGE_TYPE + packet)
+        for write_frame in self._subscribers.get(subscription, {}).values():
+            write_frame(frame)
 
     async def disconnect_subscribers(self, subscription: Subscription) -> None:
         for client_id in list(self._subscribers.get(subscription, {})):
             await self.server.disconnect(client_id)
-
-    async def drop_backlogged_clients(self) -> None:
-        """Run until cancelled. Bounds the queue of a client that answers pings but reads slowly."""
-        while True:
-            await asyncio.sleep(_BACKLOG_CHECK_SECONDS)
-            for connection in list(self.server.eio.sockets.values()):
-                if connection.queue.qsize() > MAX_QUEUED_PACKETS:
-                    await connection.close(wait=False, abort=True)
 
     def _is_origin_allowed(self, origin: str | None, environ: Mapping[str, str]) -> bool:
         # React Native sends the server's own address as the origin.
@@ -133,8 +122,8 @@ class SocketGateway:
                 f"a client can hold at most {MAX_SUBSCRIPTIONS_PER_CLIENT} subscriptions",
             )
         subscriptions.add(subscription)
-        engine_id = self.server.manager.eio_sid_from_sid(client_id, _NAMESPACE)
-        self._subscribers.setdefault(subscription, {})[client_id] = engine_id
+        write_frame = get_frame_writer(self.server.get_environ(client_id)["asgi.scope"])
+        self._subscribers.setdefault(subscription, {})[client_id] = write_frame
 
     def _unsubscribe(self, client_id: str, *arguments: object) -> dict[str, Any]:
         try:
