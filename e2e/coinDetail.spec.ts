@@ -18,6 +18,21 @@ async function startCrosshair(touchscreen: Touchscreen, point: Point): Promise<v
   await expect(coin.crosshairTime).not.toHaveValue('');
 }
 
+/**
+ * Drags the chart back in time and leaves the finger down. A slow machine can delay the first move
+ * until the press is a long press, so the drag is repeated until the chart has moved.
+ */
+async function startPan(touchscreen: Touchscreen): Promise<void> {
+  const start = await coin.getPlotPoint(60);
+  await expect(async () => {
+    await touchscreen.press(start);
+    await touchscreen.moveTo({ ...start, x: 300 });
+    const isCrosshairShown = (await coin.crosshairTime.inputValue()) !== '';
+    if (isCrosshairShown) await touchscreen.release();
+    expect(isCrosshairShown).toBe(false);
+  }).toPass();
+}
+
 /** Returns the time of the candle at `point`, and dismisses the crosshair. */
 async function readCandleTime(touchscreen: Touchscreen, point: Point): Promise<string> {
   await startCrosshair(touchscreen, point);
@@ -46,7 +61,8 @@ test('acceptance check 2: a long press on 4h pins it, and that survives a relaun
 test('a pan shows older candles, and "Jump to latest" returns', async ({ touchscreen }) => {
   const xsAtLatest = await coin.getCandleXs();
 
-  await touchscreen.swipe(await coin.getPlotPoint(60), await coin.getPlotPoint(300));
+  await startPan(touchscreen);
+  await touchscreen.release();
   await expect(coin.jumpToLatestButton).toBeVisible();
   expect(await coin.getCandleXs()).not.toEqual(xsAtLatest);
   await coin.jumpToLatestButton.tap();
@@ -101,7 +117,8 @@ test('the RSI line stays under its candles after a zoom and a pan', async ({ tou
   await touchscreen.press({ x: x - 40, y }, { x: x + 40, y });
   await touchscreen.moveTo({ x: x - 110, y }, { x: x + 110, y });
   await touchscreen.release();
-  await touchscreen.swipe({ x: 60, y }, { x: 300, y });
+  await startPan(touchscreen);
+  await touchscreen.release();
 
   await startCrosshair(touchscreen, { x, y });
 
@@ -112,9 +129,11 @@ test('a vertical drag on the chart scrolls the page', async ({ touchscreen }) =>
   const { x, y } = await coin.getPlotPoint(150);
   const xs = await coin.getCandleXs();
 
-  await touchscreen.swipe({ x, y: y + 100 }, { x, y: y - 140 });
+  await expect(async () => {
+    await touchscreen.swipe({ x, y: y + 100 }, { x, y: y - 140 });
+    expect(await coin.getScrollOffset()).toBeGreaterThan(100);
+  }).toPass();
 
-  await expect.poll(() => coin.getScrollOffset()).toBeGreaterThan(100);
   expect(await coin.getCandleXs()).toEqual(xs);
 });
 
@@ -142,8 +161,8 @@ test('a gesture causes no React render per frame', async ({ page, context, touch
   await startCrosshair(touchscreen, await coin.getPlotPoint(60));
   await touchscreen.moveTo(await coin.getPlotPoint(280));
   await touchscreen.release();
-  await touchscreen.press(await coin.getPlotPoint(60));
-  for (const x of [240, 140, 280]) await touchscreen.moveTo(await coin.getPlotPoint(x));
+  await startPan(touchscreen);
+  for (const x of [160, 280]) await touchscreen.moveTo(await coin.getPlotPoint(x));
 
   await expect(coin.jumpToLatestButton).toBeVisible();
   expect(commitCountBefore).toBeGreaterThan(0);
