@@ -1,9 +1,12 @@
+from collections.abc import Awaitable, Callable, Hashable, Sequence
 from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Query, Response
+from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tidemark.core.coalescing import LoadCoalescer
 from tidemark.core.errors import ApiError, UnknownSymbolError
 from tidemark.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize, parse_cursor, split_page
 from tidemark.core.schemas import Page, Symbol
@@ -21,23 +24,30 @@ from tidemark.whales.totals import list_window_totals
 
 router = APIRouter(tags=["whales"])
 
+# After a restart, every client refetches the same pages at once. A cached page would not do: it
+# could lack a trade that was published before the client subscribed again.
+_page_loads = LoadCoalescer[bytes]()
 
-@router.get("/whale-trades")
+
+@router.get("/whale-trades", response_model=Page[WhaleTrade])
 async def list_whale_trades(
     runtime: RuntimeDependency,
     market: Market | None = None,
     symbol: Symbol | None = None,
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Page[WhaleTrade]:
+) -> Response:
     position = parse_cursor(cursor)
-    async with runtime.sessions() as session:
-        await _validate_symbol(session, symbol)
-        rows = await repository.list_whale_trades(
-            session, market=market, symbol=symbol, cursor=position, limit=limit + 1
-        )
-    rows, next_cursor = split_page(rows, limit, lambda row: Cursor(row.time, row.id))
-    return Page(items=[WhaleTrade.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+    async def load_trades() -> list[WhaleTrade]:
+        async with runtime.sessions() as session:
+            await _validate_symbol(session, symbol)
+            rows = await repository.list_whale_trades(
+                session, market=market, symbol=symbol, cursor=position, limit=limit + 1
+            )
+        return [WhaleTrade.model_validate(row) for row in rows]
+
+    return await _get_page((runtime, WhaleTrade, market, symbol, position), limit, load_trades)
 
 
 @router.get("/whale-trades/{id}")
@@ -66,7 +76,7 @@ async def get_whale_trade(
     )
 
 
-@router.get("/liquidations")
+@router.get("/liquidations", response_model=Page[Liquidation])
 async def list_liquidations(
     runtime: RuntimeDependency,
     side: PositionSide | None = None,
@@ -74,16 +84,25 @@ async def list_liquidations(
     is_large: Annotated[bool, Query(alias="isLarge")] = False,
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Page[Liquidation]:
+) -> Response:
     """With `isLarge`, only liquidations that reach the symbol's whale threshold."""
     position = parse_cursor(cursor)
-    async with runtime.sessions() as session:
-        await _validate_symbol(session, symbol)
-        rows = await repository.list_liquidations(
-            session, side=side, symbol=symbol, is_large=is_large, cursor=position, limit=limit + 1
-        )
-    rows, next_cursor = split_page(rows, limit, lambda row: Cursor(row.time, row.id))
-    return Page(items=[Liquidation.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+    async def load_liquidations() -> list[Liquidation]:
+        async with runtime.sessions() as session:
+            await _validate_symbol(session, symbol)
+            rows = await repository.list_liquidations(
+                session,
+                side=side,
+                symbol=symbol,
+                is_large=is_large,
+                cursor=position,
+                limit=limit + 1,
+            )
+        return [Liquidation.model_validate(row) for row in rows]
+
+    key = (runtime, Liquidation, side, symbol, is_large, position)
+    return await _get_page(key, limit, load_liquidations)
 
 
 @router.get("/notional-totals", response_model=Page[NotionalTotals])
@@ -98,6 +117,20 @@ async def list_notional_totals(
             return await list_window_totals(session, symbol, runtime.clock.get_time_ms())
 
     return await get_cached_page(runtime, ("totals", symbol), load_totals)
+
+
+async def _get_page(
+    key: Hashable,
+    limit: int,
+    load_items: Callable[[], Awaitable[Sequence[WhaleTrade | Liquidation]]],
+) -> Response:
+    """`load_items` returns up to `limit + 1` items, and `key` holds its other parameters."""
+
+    async def encode_page() -> bytes:
+        items, cursor = split_page(await load_items(), limit, lambda it: Cursor(it.time, it.id))
+        return to_json({"items": items, "nextCursor": cursor}, by_alias=True)
+
+    return Response(await _page_loads.get((key, limit), encode_page), media_type="application/json")
 
 
 async def _validate_symbol(session: AsyncSession, symbol: str | None) -> None:
