@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import type { Alert } from '../../src/services/api/types';
@@ -28,9 +28,9 @@ export class RelayPushSystem extends FakePushSystem {
       createPersistedStore<PushIdentity>({
         name: 'devPushIdentity',
         version: 1,
-        schema: z.object({
-          permission: z.enum(['undetermined', 'granted', 'denied']),
-          token: z.string(),
+        schema: v.object({
+          permission: v.picklist(['undetermined', 'granted', 'denied']),
+          token: v.string(),
         }),
         initialState: { permission: 'undetermined', token: createToken() },
       }),

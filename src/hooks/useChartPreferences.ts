@@ -1,23 +1,23 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Interval } from '../services/api/types';
 import { INTERVALS } from '../services/charts/intervals';
 import { createPersistedStore } from '../services/storage/createPersistedStore';
 
-const chartPreferencesSchema = z.object({
-  interval: z.enum(INTERVALS),
-  favouriteIntervals: z.array(z.enum(INTERVALS)),
-  overlays: z.object({
-    sma: z.boolean(),
-    ema: z.boolean(),
-    rsi: z.boolean(),
-    volume: z.boolean(),
-    levels: z.boolean(),
-    whales: z.boolean(),
+const chartPreferencesSchema = v.object({
+  interval: v.picklist(INTERVALS),
+  favouriteIntervals: v.array(v.picklist(INTERVALS)),
+  overlays: v.object({
+    sma: v.boolean(),
+    ema: v.boolean(),
+    rsi: v.boolean(),
+    volume: v.boolean(),
+    levels: v.boolean(),
+    whales: v.boolean(),
   }),
 });
 
-type ChartPreferences = z.infer<typeof chartPreferencesSchema>;
+type ChartPreferences = v.InferOutput<typeof chartPreferencesSchema>;
 
 export type OverlayToggles = ChartPreferences['overlays'];
 export type OverlayName = keyof OverlayToggles;

@@ -1,14 +1,14 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore } from '../services/storage/createPersistedStore';
 
-const preferencesSchema = z.object({
-  theme: z.enum(['system', 'dark', 'light']),
-  upColor: z.enum(['green', 'red']),
-  language: z.enum(['system', 'en', 'ko']),
+const preferencesSchema = v.object({
+  theme: v.picklist(['system', 'dark', 'light']),
+  upColor: v.picklist(['green', 'red']),
+  language: v.picklist(['system', 'en', 'ko']),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 const initialState: Preferences = { theme: 'system', upColor: 'green', language: 'system' };
 

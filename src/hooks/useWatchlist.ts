@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore } from '../services/storage/createPersistedStore';
 
-const watchlistSchema = z.object({ symbols: z.array(z.string()) });
+const watchlistSchema = v.object({ symbols: v.array(v.string()) });
 
-const initialState: z.infer<typeof watchlistSchema> = { symbols: [] };
+const initialState: v.InferOutput<typeof watchlistSchema> = { symbols: [] };
 
 /** The starred symbols. They are stored on the device and never sent to the server. */
 export const useWatchlist = createPersistedStore({

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const webUrlSchema = z.url({ protocol: /^https?$/ });
+const webUrlSchema = v.pipe(v.string(), v.regex(/^https?:\/\//i), v.url());
 
 /** Returns whether `url` is an absolute http or https URL. */
 export function isWebUrl(url: string): boolean {
-  return webUrlSchema.safeParse(url).success;
+  return v.is(webUrlSchema, url);
 }
 
 /** Returns the host name of a web URL without `www.`, or an empty string for any other text. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Alert } from '../api/types';
 import { createPersistedStore } from '../storage/createPersistedStore';
@@ -6,14 +6,14 @@ import { alertSchema } from './alertSchema';
 
 export const MAX_HISTORY_LENGTH = 500;
 
-const historySchema = z.object({
+const historySchema = v.object({
   /** Newest first. */
-  entries: z.array(alertSchema.extend({ isRead: z.boolean() })),
+  entries: v.array(v.object({ ...alertSchema.entries, isRead: v.boolean() })),
   /** Keeps a later recovery from adding cleared alerts again. */
-  clearedIds: z.array(z.string()),
+  clearedIds: v.array(v.string()),
 });
 
-export type AlertHistoryEntry = z.infer<typeof historySchema>['entries'][number];
+export type AlertHistoryEntry = v.InferOutput<typeof historySchema>['entries'][number];
 
 export const useAlertHistory = createPersistedStore({
   name: 'alertHistory',
@@ -28,7 +28,7 @@ export function addAlerts(alerts: Alert[]): void {
   const seenIds = new Set([...clearedIds, ...entries.map(({ id }) => id)]);
   const newEntries = alerts
     .filter(({ id }) => !seenIds.has(id))
-    .map((alert) => ({ ...alertSchema.parse(alert), isRead: false }));
+    .map((alert) => ({ ...v.parse(alertSchema, alert), isRead: false }));
   if (newEntries.length === 0) return;
   useAlertHistory.setState({
     entries: [...newEntries, ...entries]

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getLanguage } from '../../i18n/i18n';
 import type { AlertSettings, IndicatorAlert } from '../api/types';
@@ -9,29 +9,30 @@ import { indicatorCodeSchema, MARKET_ALERT_TYPES } from './alertSchema';
 export const LEAD_MINUTES = [0, 15, 60, 1440] as const;
 export const GROUPING_MINUTES = [0, 15, 60, 240] as const;
 
-const preferencesSchema = z.object({
-  types: z.record(z.enum(MARKET_ALERT_TYPES), z.boolean()),
+const preferencesSchema = v.object({
+  types: v.object(v.entriesFromList(MARKET_ALERT_TYPES, v.boolean())),
   /** Null selects every coin. */
-  symbols: z.array(z.string()).nullable(),
-  minNotionalUsd: z.number(),
-  quietHours: z.object({ startMinute: z.number(), endMinute: z.number() }).nullable(),
-  groupingMinutes: z.literal(GROUPING_MINUTES),
-  indicatorAlerts: z.array(
-    z.object({
+  symbols: v.nullable(v.array(v.string())),
+  minNotionalUsd: v.number(),
+  quietHours: v.nullable(v.object({ startMinute: v.number(), endMinute: v.number() })),
+  groupingMinutes: v.picklist(GROUPING_MINUTES),
+  indicatorAlerts: v.array(
+    v.object({
       indicatorCode: indicatorCodeSchema,
-      enabled: z.boolean(),
-      leads: z.array(z.literal(LEAD_MINUTES)),
+      enabled: v.boolean(),
+      leads: v.array(v.picklist(LEAD_MINUTES)),
     }),
   ),
 });
 
-export const alertSettingsSchema = preferencesSchema.extend({
-  timeZone: z.string(),
-  language: z.enum(['en', 'ko']),
-}) satisfies z.ZodType<AlertSettings>;
+export const alertSettingsSchema = v.object({
+  ...preferencesSchema.entries,
+  timeZone: v.string(),
+  language: v.picklist(['en', 'ko']),
+}) satisfies v.GenericSchema<unknown, AlertSettings>;
 
 /** What the user has chosen. It is sent to the server only while alerts are on. */
-export type AlertPreferences = z.infer<typeof preferencesSchema>;
+export type AlertPreferences = v.InferOutput<typeof preferencesSchema>;
 
 export const DEFAULT_ALERT_PREFERENCES: AlertPreferences = {
   types: {

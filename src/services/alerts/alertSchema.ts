@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Alert, IndicatorCode, MarketAlertType } from '../api/types';
 
@@ -21,20 +21,21 @@ export const OPT_IN_ALERT_TYPES = [
 
 export const MARKET_ALERT_TYPES = [...DEFAULT_ALERT_TYPES, ...OPT_IN_ALERT_TYPES] as const;
 
-export const indicatorCodeSchema = z.custom<IndicatorCode>((value) => typeof value === 'string');
+export const indicatorCodeSchema = v.custom<IndicatorCode>((value) => typeof value === 'string');
 
 /** Validates a push's custom data. A type that a newer server added is shown as a summary. */
-export const alertSchema = z.object({
-  id: z.string(),
-  type: z
-    .enum([...MARKET_ALERT_TYPES, 'indicatorReminder', 'indicatorResult', 'summary', 'test'])
-    .catch('summary'),
-  title: z.string(),
-  body: z.string(),
-  time: z.number(),
+export const alertSchema = v.object({
+  id: v.string(),
+  type: v.fallback(
+    v.picklist([...MARKET_ALERT_TYPES, 'indicatorReminder', 'indicatorResult', 'summary', 'test']),
+    'summary',
+  ),
+  title: v.string(),
+  body: v.string(),
+  time: v.number(),
   // The native modules can drop a key whose value is null.
-  eventTime: z.number().nullable().default(null),
-  symbol: z.string().nullable().default(null),
-  indicatorCode: indicatorCodeSchema.nullable().default(null),
-  isSilent: z.boolean(),
-}) satisfies z.ZodType<Alert>;
+  eventTime: v.nullish(v.number(), null),
+  symbol: v.nullish(v.string(), null),
+  indicatorCode: v.nullish(indicatorCodeSchema, null),
+  isSilent: v.boolean(),
+}) satisfies v.GenericSchema<unknown, Alert>;

@@ -1,30 +1,30 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore } from '../storage/createPersistedStore';
 import { alertSettingsSchema } from './alertPreferences';
 
-const registrationSchema = z.object({
-  token: z.string(),
+const registrationSchema = v.object({
+  token: v.string(),
   /** The settings that the server last confirmed. */
   settings: alertSettingsSchema,
   /** The server time since which `settings` apply. */
-  effectiveAt: z.number(),
+  effectiveAt: v.number(),
   /** The server time up to which missed alerts have been recovered. */
-  recoveredUntil: z.number(),
+  recoveredUntil: v.number(),
 });
 
-export type Registration = z.infer<typeof registrationSchema>;
+export type Registration = v.InferOutput<typeof registrationSchema>;
 
 export const useDeviceState = createPersistedStore({
   name: 'device',
   version: 1,
-  schema: z.object({
+  schema: v.object({
     /** Null while the master switch is off. */
-    registration: registrationSchema.nullable(),
+    registration: v.nullable(registrationSchema),
     /** Tokens whose record may still exist on the server and must be deleted. */
-    tokensToDelete: z.array(z.string()),
+    tokensToDelete: v.array(v.string()),
     /** Whether the user denied or revoked the notification permission. */
-    isBlocked: z.boolean(),
+    isBlocked: v.boolean(),
   }),
   initialState: { registration: null, tokensToDelete: [], isBlocked: false },
 });

@@ -1,5 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ApiError } from './ApiError';
 import type { paths } from './schema';
@@ -9,7 +9,7 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 export type ApiClient = Client<paths>;
 export type Fetch = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
 
-const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+const errorBodySchema = v.object({ code: v.string(), message: v.string() });
 
 /** Buffers the body, so that the timeout also covers a response that stalls after its headers. */
 async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<Response> {
@@ -44,7 +44,7 @@ export async function getResponseData<Data>(
 ): Promise<Data> {
   const { data, error, response } = await call;
   if (response.ok) return data as Data;
-  const body = errorBodySchema.safeParse(error).data;
+  const body = v.is(errorBodySchema, error) ? error : undefined;
   const message = body?.message ?? `The server responded with status ${response.status}.`;
   throw new ApiError('http', message, response.status, body?.code);
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { NewsItem } from '../api/types';
 
@@ -15,17 +15,17 @@ export interface SavedNewsEntry {
   item: NewsItem;
 }
 
-const storedEntrySchema = z.object({
-  version: z.literal(VERSION),
-  savedAt: z.number(),
-  item: z.object({
-    id: z.string(),
-    title: z.string(),
-    summary: z.string(),
-    source: z.string(),
-    region: z.enum(['domestic', 'foreign']),
-    url: z.string(),
-    publishedAt: z.number(),
+const storedEntrySchema = v.object({
+  version: v.literal(VERSION),
+  savedAt: v.number(),
+  item: v.object({
+    id: v.string(),
+    title: v.string(),
+    summary: v.string(),
+    source: v.string(),
+    region: v.picklist(['domestic', 'foreign']),
+    url: v.string(),
+    publishedAt: v.number(),
   }),
 });
 
@@ -33,7 +33,7 @@ const storedEntrySchema = z.object({
 async function readEntry(key: string): Promise<SavedNewsEntry | null> {
   try {
     const json = (await AsyncStorage.getItem(key)) ?? '';
-    const { savedAt, item } = storedEntrySchema.parse(JSON.parse(json));
+    const { savedAt, item } = v.parse(storedEntrySchema, JSON.parse(json));
     return { savedAt, item };
   } catch {
     return null;

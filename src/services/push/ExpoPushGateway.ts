@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n/i18n';
 import { alertSchema } from '../alerts/alertSchema';
@@ -9,7 +10,8 @@ import { HttpDeviceRegistry } from './HttpDeviceRegistry';
 import type { PushGateway } from './PushGateway';
 
 function parseAlert(notification: Notifications.Notification): Alert | undefined {
-  return alertSchema.safeParse(notification.request.content.data).data;
+  const result = v.safeParse(alertSchema, notification.request.content.data);
+  return result.success ? result.output : undefined;
 }
 
 /** The server names one of these channel ids in each Android push. */

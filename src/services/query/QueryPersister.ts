@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_LENGTH_PER_RESOURCE, selectEvictedKeys, type CacheEntryInfo } from './cacheLimits';
 
@@ -8,21 +8,20 @@ const KEY_PREFIX = 'tidemark.query.';
 /** Socket events update a query every second; they are written at most this often. */
 const LIVE_WRITE_INTERVAL_MS = 30_000;
 
-const entrySchema = z.object({
-  version: z.string(),
-  queryKey: z.array(z.unknown()),
-  updatedAt: z.number(),
-  data: z.unknown(),
+const entrySchema = v.object({
+  version: v.string(),
+  queryKey: v.array(v.unknown()),
+  updatedAt: v.number(),
+  data: v.unknown(),
 });
-const infiniteDataSchema = z.object({
-  pages: z.array(z.unknown()),
-  pageParams: z.array(z.unknown()),
+const infiniteDataSchema = v.object({
+  pages: v.array(v.unknown()),
+  pageParams: v.array(v.unknown()),
 });
 
 function keepFirstPage(data: unknown): unknown {
-  const infiniteData = infiniteDataSchema.safeParse(data).data;
-  if (!infiniteData) return data;
-  return { pages: infiniteData.pages.slice(0, 1), pageParams: infiniteData.pageParams.slice(0, 1) };
+  if (!v.is(infiniteDataSchema, data)) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
 function reportStorageError(error: unknown): void {
@@ -87,7 +86,7 @@ export class QueryPersister {
   private async restoreEntry(storageKey: string): Promise<void> {
     try {
       const json = (await AsyncStorage.getItem(storageKey)) ?? '';
-      const { version, queryKey, updatedAt, data } = entrySchema.parse(JSON.parse(json));
+      const { version, queryKey, updatedAt, data } = v.parse(entrySchema, JSON.parse(json));
       if (version !== this.version) return this.removeEntries([storageKey]);
       this.trackEntry({ storageKey, resource: queryKey[0], updatedAt, length: json.length });
       if (!this.entries.has(storageKey)) return;

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore, hydratePersistedStores } from './createPersistedStore';
 
-const schema = z.object({ count: z.number() });
+const schema = v.object({ count: v.number() });
 
 function createCounterStore(name: string, version = 1, migrate?: (state: unknown) => unknown) {
   return createPersistedStore({ name, version, schema, initialState: { count: 0 }, migrate });

@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
 
 const KEY_PREFIX = 'tidemark.store.';
-const entrySchema = z.object({ version: z.number(), state: z.unknown() });
+const entrySchema = v.object({ version: v.number(), state: v.unknown() });
 
 interface PersistedStoreOptions<State> {
   /** Unique among stores; part of the storage key. */
   name: string;
   version: number;
-  schema: z.ZodType<State>;
+  schema: v.GenericSchema<unknown, State>;
   initialState: State;
   /** Converts the state of another `version`. The result is validated against `schema`. */
   migrate?: (state: unknown, storedVersion: number) => unknown;
@@ -28,10 +28,10 @@ function createStorage<State>({
       try {
         const json = await AsyncStorage.getItem(key);
         if (json === null) return null;
-        const entry = entrySchema.parse(JSON.parse(json));
+        const entry = v.parse(entrySchema, JSON.parse(json));
         const state =
           entry.version === version ? entry.state : migrate?.(entry.state, entry.version);
-        return { version, state: schema.parse(state) };
+        return { version, state: v.parse(schema, state) };
       } catch {
         return null;
       }
