@@ -8,7 +8,14 @@ from tidemark.core.clock import HOUR_MS
 from tidemark.core.intervals import Interval
 from tidemark.sources.exchange.bybit.channels import parse_open_interest, parse_tickers
 from tidemark.sources.exchange.listings import SymbolMapping
-from tidemark.sources.exchange.types import Fill, Funding, Liquidation, OpenInterest, Ticker
+from tidemark.sources.exchange.types import (
+    Fill,
+    Funding,
+    Liquidation,
+    OpenInterest,
+    RateLimitedError,
+    Ticker,
+)
 
 INSTRUMENTS_PATH = "/v5/market/instruments-info"
 MAPPINGS = {"BTCUSDT": SymbolMapping("BTCUSDT", Decimal(1), Decimal(1))}
@@ -144,3 +151,12 @@ def test_unchanged_open_interest_is_repeated_every_five_seconds():
     samples = [s for message in messages for s in parse_open_interest(state, message, MAPPINGS)]
 
     assert samples == [OpenInterest("BTCUSDT", 0, 6), OpenInterest("BTCUSDT", 5_000, 6)]
+
+
+async def test_status_403_pauses_requests_for_ten_minutes(server, create_client):
+    server.handlers[INSTRUMENTS_PATH] = lambda _: web.Response(status=403)
+
+    with pytest.raises(RateLimitedError) as refusal:
+        await create_client("bybit").fetch_instruments()
+
+    assert refusal.value.retry_after_seconds == 600

@@ -42,6 +42,7 @@ class CcxtSession:
 
     def __init__(self, ccxt_id: str, config: VenueConfig, rate_limiter: RateLimiter) -> None:
         self._rate_limiter = rate_limiter
+        self._ban_seconds_by_status: dict[int, int] = {}
         self.exchange: Any = getattr(ccxt.pro, ccxt_id)(
             {
                 "enableRateLimit": False,
@@ -51,10 +52,14 @@ class CcxtSession:
                 "options": {"include_OS_certificates": True},
             }
         )
-        self.exchange.on_rest_response = _check_retry_after
+        self.exchange.on_rest_response = self._check_response
         if config.rest_url and config.websocket_url:
             urls = self.exchange.urls
             urls["api"] = replace_origins(urls["api"], config.rest_url, config.websocket_url)
+
+    def register_ban_status(self, status: HTTPStatus, ban_seconds: int) -> None:
+        """Pause every process's requests for `ban_seconds` after a response with `status`."""
+        self._ban_seconds_by_status[status] = ban_seconds
 
     async def request(
         self,
@@ -94,13 +99,21 @@ class CcxtSession:
         except ccxt.BaseError as error:
             raise ExchangeError(str(error)[:_MAX_ERROR_LENGTH]) from error
 
-
-def _check_retry_after(
-    status: int, reason: str, url: str, method: str, headers: dict[str, str], body: str, *_: Any
-) -> str:
-    """ccxt's response hook: the only place where concurrent requests each see their own headers."""
-    if status in _RATE_LIMIT_STATUSES:
-        for name, value in headers.items():
-            if name.lower() == "retry-after" and value.isdecimal():
-                raise RateLimitedError(int(value))
-    return body.strip()
+    def _check_response(
+        self,
+        status: int,
+        reason: str,
+        url: str,
+        method: str,
+        headers: dict[str, str],
+        body: str,
+        *_: Any,
+    ) -> str:
+        """ccxt's response hook: only here do concurrent requests each see their own headers."""
+        if status in self._ban_seconds_by_status:
+            raise RateLimitedError(self._ban_seconds_by_status[status])
+        if status in _RATE_LIMIT_STATUSES:
+            for name, value in headers.items():
+                if name.lower() == "retry-after" and value.isdecimal():
+                    raise RateLimitedError(int(value))
+        return body.strip()

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from decimal import Decimal
+from http import HTTPStatus
 from typing import Any
 
 from tidemark.core.clock import Clock
@@ -21,6 +22,8 @@ from tidemark.sources.exchange.types import (
 from tidemark.sources.exchange.venue import CandleRow, Channel, Page, parse_decimal
 
 _BUDGET = Budget("public", 600, 5)
+# An IP address that exceeds the budget gets status 403 for at least this long.
+_BAN_SECONDS = 600
 # The other types are stocks, ETFs and commodities.
 _CRYPTO_SYMBOL_TYPES = ("", "innovation")
 _RATIO_PRECISION = Decimal("0.0001")
@@ -45,6 +48,7 @@ class BybitVenue:
 
     def __init__(self, session: CcxtSession, clock: Clock) -> None:
         self.session = session
+        session.register_ban_status(HTTPStatus.FORBIDDEN, _BAN_SECONDS)
 
     def build_channels(self, market: Market) -> list[Channel]:
         return build_channels(self.session.exchange, market)
