@@ -55,7 +55,8 @@ def pages():
 @pytest.fixture
 async def sources(serve_app, pages):
     async def serve_page(request):
-        return web.json_response(pages[request.query["page"]])
+        coins = pages[request.query["page"]]
+        return web.Response(status=429) if coins is None else web.json_response(coins)
 
     app = web.Application()
     app.router.add_get("/", serve_page)
@@ -93,3 +94,16 @@ async def test_empty_response_keeps_the_stored_caps(runtime, client, clock, page
     await poll_market_caps(runtime)
 
     assert await list_market_caps(client) == [("Bitcoin", 2e12)]
+
+
+async def test_failed_later_page_updates_the_earlier_coins_and_keeps_the_others(
+    runtime, client, clock, pages
+):
+    await track_instruments(runtime, "BTC", "ETH")
+    await poll_market_caps(runtime)
+    pages.update({"1": [pages["1"][0] | {"market_cap": 3e12}], "2": None})
+    clock.advance(runtime.sources.market_caps.refresh_interval_ms)
+
+    await poll_market_caps(runtime)
+
+    assert await list_market_caps(client) == [("Bitcoin", 3e12), ("Ethereum", None)]

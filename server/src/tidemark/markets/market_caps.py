@@ -27,12 +27,22 @@ class Coin:
 _COINS_ADAPTER = TypeAdapter(list[Coin])
 
 
+class IncompleteCoinsError(SourceError):
+    def __init__(self, page: int, cause: SourceError, earlier_coins: list[Coin]) -> None:
+        super().__init__(f"page {page}: {cause}", cause.retry_after_ms)
+        self.earlier_coins = earlier_coins
+
+
 async def fetch_coins(documents: DocumentFetcher, source: MarketCapSource) -> list[Coin]:
+    """Raise IncompleteCoinsError if a page fails, and SourceError if no page has a coin."""
     coins: list[Coin] = []
     for page in range(1, source.page_count + 1):
         url = source.url.replace("{page}", str(page))
-        document = await documents.fetch(url, source.headers)
-        coins += JsonDocument(document.body).select(source.coins, _COINS_ADAPTER)
+        try:
+            document = await documents.fetch(url, source.headers)
+            coins += JsonDocument(document.body).select(source.coins, _COINS_ADAPTER)
+        except SourceError as error:
+            raise IncompleteCoinsError(page, error, coins) from None
     if not coins:
         raise SourceError(f"expression {source.coins!r} selected no coin")
     return coins

@@ -4,7 +4,7 @@ from tidemark.core.clock import HOUR_MS
 from tidemark.core.task_queue import QueueName
 from tidemark.freshness.polling import poll_source
 from tidemark.markets import repository
-from tidemark.markets.market_caps import fetch_coins, find_coin
+from tidemark.markets.market_caps import Coin, IncompleteCoinsError, fetch_coins, find_coin
 from tidemark.markets.thresholds import PRICE_MOVE_COOLDOWN_MS
 from tidemark.runtime import TaskDefinition, WorkerRuntime
 from tidemark.sources.documents.config import MarketCapSource
@@ -26,16 +26,28 @@ async def poll_market_caps(runtime: WorkerRuntime) -> None:
 
 
 async def _refresh_market_caps(runtime: WorkerRuntime, source: MarketCapSource) -> None:
-    coins = await fetch_coins(runtime.documents, source)
+    try:
+        coins = await fetch_coins(runtime.documents, source)
+    except IncompleteCoinsError as error:
+        # A rate limit can refuse the same later page on every attempt.
+        await _store_market_caps(runtime, source, error.earlier_coins, clears_unmatched=False)
+        raise
+    await _store_market_caps(runtime, source, coins, clears_unmatched=True)
+
+
+async def _store_market_caps(
+    runtime: WorkerRuntime, source: MarketCapSource, coins: list[Coin], clears_unmatched: bool
+) -> None:
     async with runtime.sessions.begin() as session:
         values_by_symbol: dict[str, tuple[str | None, float | None]] = {}
         for instrument, ticker in await repository.list_instrument_tickers(session):
             symbol = instrument.symbol
             coin = find_coin(coins, instrument, ticker.last_price, source.overrides.get(symbol))
-            # Sources report an unknown market cap as 0 or as null.
-            values_by_symbol[symbol] = (
-                (coin.name, coin.market_cap or None) if coin else (None, None)
-            )
+            if coin is not None:
+                # Sources report an unknown market cap as 0 or as null.
+                values_by_symbol[symbol] = (coin.name, coin.market_cap or None)
+            elif clears_unmatched:
+                values_by_symbol[symbol] = (None, None)
         await repository.save_market_caps(session, values_by_symbol)
 
 
