@@ -40,6 +40,10 @@ def parse_text(text, codec="utf-8", content_type="text/xml", **source_fields):
         "Sun, 04 Oct 2026 09:00:00 KST",
         "Sun, 04 Oct 2026 00:00:00 GMT",
         "Sat, 03 Oct 2026 20:00:00 EDT",
+        "Sun, 04 Oct 2026 09:00:00 GMT+0900",
+        "Sat, 03 Oct 2026 20:00:00 UTC-4",
+        "Sun Oct 04 2026 09:00:00 GMT+0900 (Korean Standard Time)",
+        "Sun, 04 Oct 2026 02:00:00 +0200 (CEST)",
     ],
 )
 def test_date_is_read_in_its_own_zone_or_that_of_the_feed(date):
@@ -47,8 +51,9 @@ def test_date_is_read_in_its_own_zone_or_that_of_the_feed(date):
     assert entry.published_at == MIDNIGHT_UTC_MS
 
 
-def test_unreadable_date_is_missing():
-    [entry] = parse_text(build_feed(extra="<pubDate>soon</pubDate>"))
+@pytest.mark.parametrize("date", ["soon", "09:00", "10-04 09:00", "04 Oct 2026 02:00:00 CEST"])
+def test_incomplete_date_or_unknown_zone_gives_no_time(date):
+    [entry] = parse_text(build_feed(extra=f"<pubDate>{date}</pubDate>"))
     assert entry.published_at is None
 
 

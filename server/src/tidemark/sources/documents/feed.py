@@ -4,36 +4,19 @@ import html
 import io
 import re
 from dataclasses import dataclass
-from datetime import tzinfo
 from typing import Any
 from urllib.parse import urljoin
 
 import feedparser
-from dateutil import parser as date_parser
 
-from tidemark.core.clock import SECOND_MS
 from tidemark.sources.documents.config import NewsSource
 from tidemark.sources.documents.errors import SourceError
+from tidemark.sources.documents.feed_time import parse_feed_time
 from tidemark.sources.documents.fetcher import Document, DocumentFetcher
 from tidemark.sources.documents.html_text import extract_text
 
 _WEB_URL_PATTERN = re.compile(r"https?://[\w.-]+(:\d+)?([/?#][^\x00-\x1f]{0,2000})?", re.IGNORECASE)
 _WHITESPACE_PATTERN = re.compile(r"[\s\x00-\x1f]+")
-
-# The zone names of RFC 822, and Korea's.
-_ZONE_OFFSET_HOURS = {
-    "UT": 0,
-    "EST": -5,
-    "EDT": -4,
-    "CST": -6,
-    "CDT": -5,
-    "MST": -7,
-    "MDT": -6,
-    "PST": -8,
-    "PDT": -7,
-    "KST": 9,
-}
-_ZONE_OFFSET_SECONDS = {name: hours * 3_600 for name, hours in _ZONE_OFFSET_HOURS.items()}
 
 # feedparser's last resorts, which decode any bytes, and so garble the text.
 _FALLBACK_ENCODINGS = ("windows-1252", "iso-8859-2")
@@ -77,7 +60,7 @@ def _convert_entry(entry: Any, source: NewsSource) -> FeedEntry:
         title=_read_text(entry, "title"),
         summary=_read_text(entry, "summary"),
         url=urljoin(source.url, link) if link.startswith("/") else link,
-        published_at=_parse_time(date, source.timezone),
+        published_at=parse_feed_time(date, source.timezone) if date else None,
     )
 
 
@@ -87,12 +70,3 @@ def _read_text(entry: Any, field_name: str) -> str:
     # Entities inside CDATA, and those that a publisher escaped twice, are still encoded here.
     text = html.unescape(value if is_plain_text else extract_text(value))
     return _WHITESPACE_PATTERN.sub(" ", text).strip()
-
-
-def _parse_time(text: str | None, default_zone: tzinfo) -> int | None:
-    # feedparser's own parsed dates read `KST` and a missing zone as UTC.
-    try:
-        moment = date_parser.parse(text or "", tzinfos=_ZONE_OFFSET_SECONDS)
-        return int(moment.replace(tzinfo=moment.tzinfo or default_zone).timestamp()) * SECOND_MS
-    except (ValueError, OverflowError):
-        return None
