@@ -8,14 +8,16 @@ from aiohttp import web
 
 from dev.upstream.exchange import ExchangeOptions, add_exchange
 from dev.upstream.exchange.schemas import TradeRequest
-from tests.support.market_data import get_items
+from tests.support.market_data import build_fill, build_forced_order, get_items
 from tests.support.waiting import wait_until
+from tests.support.whales import store_fills, store_forced_orders
 from tidemark.bootstrap import open_runtime
 from tidemark.core.clock import SystemClock
 from tidemark.ingest.leadership import LeaderLock
 from tidemark.ingest.process import run_ingest
 from tidemark.sources.config import SourcesConfig
 from tidemark.sources.exchange.config import ExchangeConfig, VenueConfig
+from tidemark.whales.service import publish_whale_trades
 
 
 @pytest.fixture
@@ -160,3 +162,20 @@ async def test_standby_takes_over_and_reports_the_gap(runtime, client, simulator
 
     assert await wait_until(list_gaps)
     assert await wait_until(lambda: is_subscribed(simulator))
+
+
+async def test_records_that_a_killed_process_stored_are_published_once(
+    runtime, simulator, live_events, start_task
+):
+    now_ms = runtime.clock.get_time_ms()
+    published_trades = await store_fills(runtime, build_fill(2_000_000, time=now_ms - 1))
+    await publish_whale_trades(runtime, published_trades)
+    await store_fills(runtime, build_fill(2_000_000, time=now_ms, market="spot"))
+    await store_forced_orders(runtime, build_forced_order(5_000, time=now_ms))
+
+    start_task(run_ingest(runtime))
+    await wait_until(lambda: is_subscribed(simulator))
+
+    trades = await live_events.read_payloads("whale")
+    assert [trade["time"] for trade in trades] == [now_ms - 1, now_ms]
+    assert len(await live_events.read_payloads("liquidation")) == 1

@@ -43,6 +43,7 @@ async def _run_active_period(
 ) -> None:
     try:
         state = await load_stored_state(runtime)
+        await writers.republish_recent_records()
     except OperationalError as error:
         logger.warning("stored state was not loaded", reason=str(error.orig))
         return

@@ -83,6 +83,14 @@ class Writers:
         for buffer in self._buffers:
             await buffer.drain()
 
+    async def republish_recent_records(self) -> None:
+        """Publish what the previous active process stored but did not publish before it ended."""
+        trades, liquidations = await whales.list_recent_records(self._runtime)
+        for trade in trades:
+            self._live_whale_trades.put(trade.id, trade)
+        for liquidation in liquidations:
+            self._live_liquidations.put(liquidation.id, liquidation)
+
     def count_items(self) -> int:
         return sum(map(len, self._buffers))
 

@@ -109,6 +109,13 @@ async def list_liquidations(
     return await _list_newest(session, LiquidationRow, conditions, symbol, cursor, limit)
 
 
+async def list_rows_since(
+    session: AsyncSession, table: type[RowT], start_time: int, limit: int
+) -> Sequence[RowT]:
+    """Return the newest rows with `time >= start_time`, newest first."""
+    return await _list_newest(session, table, [table.time >= start_time], None, None, limit)
+
+
 async def _list_newest(
     session: AsyncSession,
     table: type[RowT],

@@ -12,6 +12,7 @@ from tidemark.markets.thresholds import (
     OPEN_INTEREST_TOLERANCE_MS,
     OPEN_INTEREST_WINDOW_MS,
 )
+from tidemark.realtime.publisher import DEDUPLICATION_WINDOW_MS
 from tidemark.realtime.schemas import Topic
 from tidemark.runtime import Runtime
 from tidemark.whales import repository
@@ -19,6 +20,8 @@ from tidemark.whales.models import LiquidationRow, WhaleTradeRow
 from tidemark.whales.records import build_liquidation_event
 from tidemark.whales.schemas import Liquidation, WhaleTrade
 from tidemark.whales.totals import recompute_totals
+
+_MAX_RECENT_RECORD_COUNT = 1_000
 
 
 async def store_whale_trades(runtime: Runtime, trades: Sequence[WhaleTrade]) -> list[WhaleTrade]:
@@ -30,7 +33,7 @@ async def store_whale_trades(runtime: Runtime, trades: Sequence[WhaleTrade]) -> 
 
 
 async def publish_whale_trades(runtime: Runtime, trades: Sequence[WhaleTrade]) -> None:
-    await runtime.publisher.publish(Topic.WHALES, "whale", trades)
+    await runtime.publisher.publish_once(Topic.WHALES, "whale", trades)
 
 
 async def store_liquidations(
@@ -46,9 +49,23 @@ async def store_liquidations(
 
 
 async def publish_liquidations(runtime: Runtime, liquidations: Sequence[Liquidation]) -> None:
-    await runtime.publisher.publish(Topic.WHALES, "liquidation", liquidations)
+    await runtime.publisher.publish_once(Topic.WHALES, "liquidation", liquidations)
     if any(map(_is_alertable, liquidations)):
         await runtime.task_queue.enqueue(DISPATCH_TASK_NAME)
+
+
+async def list_recent_records(runtime: Runtime) -> tuple[list[WhaleTrade], list[Liquidation]]:
+    """Return, oldest first, the newest records, which publishing again cannot duplicate."""
+    # Half of the window allows for the difference between the exchange's clock and ours.
+    start_time = runtime.clock.get_time_ms() - DEDUPLICATION_WINDOW_MS // 2
+    limit = _MAX_RECENT_RECORD_COUNT
+    async with runtime.sessions() as session:
+        trades = await repository.list_rows_since(session, WhaleTradeRow, start_time, limit)
+        liquidations = await repository.list_rows_since(session, LiquidationRow, start_time, limit)
+    return (
+        [WhaleTrade.model_validate(row) for row in reversed(trades)],
+        [Liquidation.model_validate(row) for row in reversed(liquidations)],
+    )
 
 
 def _is_alertable(liquidation: Liquidation) -> bool:
