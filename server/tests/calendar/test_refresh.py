@@ -257,3 +257,25 @@ async def test_check_reports_why_a_source_failed(sources, documents, clock, simu
 
     with pytest.raises(SourceError, match="403"):
         await checks["calendar.labor.schedule"]()
+
+
+async def test_release_cancelled_by_the_primary_is_not_restored_by_the_fallback(calendar):
+    cancelled_time = await get_next_release_time(calendar, "cpi")
+    await calendar.send_control("failures", sources=["dates"])
+    for _ in range(4):
+        last_time = (await calendar.send_control("cancel", indicatorCode="cpi"))["releaseAt"]
+
+    next_time = await get_next_release_time(calendar, "cpi")
+
+    assert cancelled_time < last_time
+    assert next_time is None
+
+
+async def test_cancelled_release_returns_when_it_is_listed_again(calendar):
+    original_time = await get_next_release_time(calendar, "cpi")
+    await calendar.send_control("cancel", indicatorCode="cpi")
+    await calendar.refresh_after()
+
+    await calendar.send_control("reset")
+
+    assert await get_next_release_time(calendar, "cpi") == original_time

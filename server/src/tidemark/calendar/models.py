@@ -16,6 +16,8 @@ class ScheduledReleaseRow(Base):
     indicator_code: Mapped[str] = mapped_column(primary_key=True)
     release_at: Mapped[int] = mapped_column(primary_key=True)
     listed_at: Mapped[int]
+    is_cancelled: Mapped[bool] = mapped_column(server_default="false")
+    """The document no longer lists this time. A fallback schedule must not restore it."""
 
 
 class ReleaseRow(Base):

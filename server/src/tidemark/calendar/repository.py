@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from typing import NamedTuple
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import and_, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +11,6 @@ from tidemark.calendar.catalog import HISTORY_RELEASE_COUNT
 from tidemark.calendar.models import ReactionRow, ReleaseRow, ScheduledReleaseRow
 from tidemark.calendar.publications import Publication
 from tidemark.calendar.reactions import Reaction
-from tidemark.calendar.schedule import ScheduledRelease
 
 
 class ReleaseSummary(NamedTuple):
@@ -24,40 +23,41 @@ async def replace_schedule(
     session: AsyncSession, source_id: str, code: str, release_times: Sequence[int], now_ms: int
 ) -> None:
     """Replace the future releases, and the past ones as far back as `release_times` reaches."""
-    await session.execute(
-        delete(ScheduledReleaseRow).where(
-            ScheduledReleaseRow.source_id == source_id,
-            ScheduledReleaseRow.indicator_code == code,
-            ScheduledReleaseRow.release_at >= min([now_ms, *release_times]),
-            ScheduledReleaseRow.release_at.not_in(release_times),
-        )
+    is_unlisted = and_(
+        ScheduledReleaseRow.source_id == source_id,
+        ScheduledReleaseRow.indicator_code == code,
+        ScheduledReleaseRow.release_at >= min([now_ms, *release_times]),
+        ScheduledReleaseRow.release_at.not_in(release_times),
     )
-    if release_times:
-        common = {"source_id": source_id, "indicator_code": code, "listed_at": now_ms}
-        await session.execute(
-            insert(ScheduledReleaseRow).on_conflict_do_nothing(),
-            [{**common, "release_at": release_at} for release_at in release_times],
-        )
+    if not release_times:
+        # A title that matches no event indicates a renamed report, so the fallback still applies.
+        await session.execute(delete(ScheduledReleaseRow).where(is_unlisted))
+        return
+    await session.execute(update(ScheduledReleaseRow).where(is_unlisted).values(is_cancelled=True))
+    common = {"source_id": source_id, "indicator_code": code, "listed_at": now_ms}
+    await session.execute(
+        insert(ScheduledReleaseRow).on_conflict_do_update(
+            index_elements=["source_id", "indicator_code", "release_at"],
+            set_={"is_cancelled": False, "listed_at": now_ms},
+            where=ScheduledReleaseRow.is_cancelled.is_(True),
+        ),
+        [{**common, "release_at": release_at} for release_at in release_times],
+    )
 
 
-async def get_source_schedules(
+async def get_scheduled_releases(
     session: AsyncSession, since: int
-) -> dict[tuple[str, str], list[ScheduledRelease]]:
-    """Return the releases by (source id, indicator code), oldest first."""
-    rows = await session.execute(
-        select(
-            ScheduledReleaseRow.source_id,
-            ScheduledReleaseRow.indicator_code,
-            ScheduledReleaseRow.release_at,
-            ScheduledReleaseRow.listed_at,
-        )
+) -> dict[tuple[str, str], list[ScheduledReleaseRow]]:
+    """Return the rows by (source id, indicator code), oldest first."""
+    rows = await session.scalars(
+        select(ScheduledReleaseRow)
         .where(ScheduledReleaseRow.release_at >= since)
         .order_by(ScheduledReleaseRow.release_at)
     )
-    schedules = defaultdict(list)
-    for source_id, code, release_at, listed_at in rows:
-        schedules[source_id, code].append(ScheduledRelease(release_at, listed_at))
-    return schedules
+    rows_by_schedule = defaultdict(list)
+    for row in rows:
+        rows_by_schedule[row.source_id, row.indicator_code].append(row)
+    return rows_by_schedule
 
 
 async def get_last_publication_times(session: AsyncSession) -> dict[str, int]:

@@ -22,6 +22,8 @@ class SourceSchedule(NamedTuple):
 
     releases: Sequence[ScheduledRelease] = ()
     is_stale: bool = True
+    cancelled_times: Sequence[int] = ()
+    """The times that the source listed earlier and no longer lists."""
 
 
 def convert_to_epoch_ms(start: datetime | date, release_time: time, timezone: ZoneInfo) -> int:
@@ -51,27 +53,26 @@ def select_release_times(
 def apply_fallback(
     primary: SourceSchedule, fallback: SourceSchedule, now_ms: int, timezone: ZoneInfo
 ) -> Sequence[ScheduledRelease]:
-    """Use the fallback's dates while the primary is stale, and after the primary's last date."""
-    if not primary.releases:
-        return fallback.releases
+    """Use the fallback's dates while the primary is stale, and after the primary's last date.
+
+    A date that the primary has cancelled stays cancelled.
+    """
     by_date = {get_local_date(item.release_at, timezone): item for item in primary.releases}
-    if primary.is_stale and not fallback.is_stale and fallback.releases:
-        # The primary may know that a release is not at the usual time.
-        return [
-            by_date.get(get_local_date(release.release_at, timezone), release)
-            for release in fallback.releases
-        ]
+    cancelled_dates = {get_local_date(time, timezone) for time in primary.cancelled_times}
+    # The primary may know that a release is not at the usual time.
+    fallback_by_date = {
+        day: by_date.get(day, release)
+        for release in fallback.releases
+        if (day := get_local_date(release.release_at, timezone)) in by_date
+        or day not in cancelled_dates
+    }
+    if not by_date or (primary.is_stale and not fallback.is_stale and fallback_by_date):
+        return list(fallback_by_date.values())
     if primary.releases[-1].release_at > now_ms:
         return primary.releases
     last_date = max(by_date)
-    return [
-        *primary.releases,
-        *(
-            item
-            for item in fallback.releases
-            if get_local_date(item.release_at, timezone) > last_date
-        ),
-    ]
+    later_releases = [release for day, release in fallback_by_date.items() if day > last_date]
+    return [*primary.releases, *later_releases]
 
 
 def apply_operator_dates(

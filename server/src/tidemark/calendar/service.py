@@ -31,15 +31,21 @@ async def load_schedules(
     past_duration_ms: int = _RECENT_DURATION_MS,
 ) -> dict[IndicatorCode, list[ScheduledRelease]]:
     """Return the releases of each configured indicator, oldest first."""
-    source_schedules = await repository.get_source_schedules(session, now_ms - past_duration_ms)
+    rows_by_schedule = await repository.get_scheduled_releases(session, now_ms - past_duration_ms)
     success_times = await get_success_times(session)
 
     def get_source_schedule(code: str, reference: ScheduleReference | None) -> SourceSchedule:
         if reference is None:
             return SourceSchedule()
         age_ms = now_ms - (success_times.get(reference.source_id) or 0)
+        rows = rows_by_schedule.get((reference.source_id, code), [])
         return SourceSchedule(
-            source_schedules.get((reference.source_id, code), []),
+            [
+                ScheduledRelease(row.release_at, row.listed_at)
+                for row in rows
+                if not row.is_cancelled
+            ],
+            cancelled_times=[row.release_at for row in rows if row.is_cancelled],
             is_stale=age_ms > sources.build_descriptor(reference.provider).max_age_ms,
         )
 
