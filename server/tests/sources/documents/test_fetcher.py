@@ -86,3 +86,12 @@ async def test_stalled_response_times_out(redis, clock, serve_handler):
 )
 def test_retry_after_is_read_as_seconds_or_a_date(header, expected_ms):
     assert parse_retry_after_ms(header, now_ms=0) == expected_ms
+
+
+async def test_dollar_sign_without_braces_is_sent_unchanged(documents, serve_handler):
+    async def respond(request):
+        return web.Response(text=request.query["$limit"])
+
+    url = await serve_handler(respond)
+
+    assert (await documents.fetch(url + "/?$limit=5", {})).body == b"5"

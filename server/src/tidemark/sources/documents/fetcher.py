@@ -2,10 +2,10 @@
 
 import asyncio
 import hashlib
+import re
 from collections.abc import Mapping
 from email.utils import parsedate_to_datetime
 from http import HTTPStatus
-from string import Template
 from typing import NamedTuple
 
 import httpx
@@ -18,6 +18,7 @@ from tidemark.sources.documents.errors import SourceError
 MAX_DOCUMENT_BYTES = 10_000_000
 TIMEOUT_SECONDS = 20.0
 
+_VARIABLE_PATTERN = re.compile(r"\$\{(\w+)\}")
 _CONDITIONAL_HEADERS = {"etag": "If-None-Match", "last-modified": "If-Modified-Since"}
 
 
@@ -90,11 +91,10 @@ class DocumentFetcher:
         await self._client.aclose()
 
     def _expand(self, text: str) -> str:
-        template = Template(text)
-        for name in template.get_identifiers():
+        for name in _VARIABLE_PATTERN.findall(text):
             if not self._environment.get(name):
                 raise SourceError(f"environment variable {name} is not set")
-        return template.safe_substitute(self._environment)
+        return _VARIABLE_PATTERN.sub(lambda match: self._environment[match[1]], text)
 
     async def _download(self, url: str, headers: dict[str, str]) -> tuple[httpx.Response, bytes]:
         body = bytearray()
