@@ -259,6 +259,14 @@ async def test_check_reports_why_a_source_failed(sources, documents, clock, simu
         await checks["calendar.labor.schedule"]()
 
 
+async def test_refused_primary_is_not_stale_while_its_fallback_is_fresh(calendar):
+    await calendar.send_control("failures", sources=["labor"])
+
+    await calendar.refresh_after()
+
+    assert await list_stale_source_ids(calendar) == []
+
+
 async def test_release_cancelled_by_the_primary_is_not_restored_by_the_fallback(calendar):
     cancelled_time = await get_next_release_time(calendar, "cpi")
     await calendar.send_control("failures", sources=["dates"])

@@ -16,9 +16,15 @@ async def list_sources(runtime: RuntimeDependency) -> SourceList:
     async with runtime.sessions() as session:
         success_times = await repository.get_success_times(session)
         gaps = await repository.list_gaps(session, now_ms - DAY_MS, _MAX_GAP_COUNT)
+    sources = runtime.sources.list_descriptors()
+    fresh_ids = {
+        source.id
+        for source in sources
+        if now_ms - (success_times.get(source.id) or 0) <= source.max_age_ms
+    }
     items = []
-    for source in runtime.sources.list_descriptors():
-        updated_at = success_times.get(source.id)
+    for source in sources:
+        has_fresh_fallback = bool(source.fallback_ids) and source.fallback_ids <= fresh_ids
         items.append(
             SourceStatus(
                 id=source.id,
@@ -26,8 +32,8 @@ async def list_sources(runtime: RuntimeDependency) -> SourceList:
                 name=source.name,
                 credit_url=source.credit_url,
                 notice=source.notice,
-                updated_at=updated_at,
-                is_stale=updated_at is None or now_ms - updated_at > source.max_age_ms,
+                updated_at=success_times.get(source.id),
+                is_stale=source.id not in fresh_ids and not has_fresh_fallback,
                 gaps=[SourceGap.model_validate(gap) for gap in gaps if gap.source_id == source.id],
             )
         )

@@ -27,3 +27,5 @@ class SourceDescriptor:
     """The source is stale when its last success is older than this."""
     notice: str | None = None
     """Text that the source's terms require to be shown."""
+    fallback_ids: frozenset[str] = frozenset()
+    """The sources that together can supply all of this source's data."""

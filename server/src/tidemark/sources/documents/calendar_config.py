@@ -1,6 +1,7 @@
 """The `[calendar]` table of the sources file."""
 
 import re
+from dataclasses import replace
 from datetime import date, time
 from typing import Annotated, Literal, Self
 from zoneinfo import ZoneInfo
@@ -135,7 +136,21 @@ class CalendarSources(ConfigModel):
 
     def build_descriptor(self, provider_key: str) -> SourceDescriptor:
         provider = self.providers[provider_key]
-        return provider.build_descriptor(build_provider_id(provider_key), "calendar")
+        descriptor = provider.build_descriptor(build_provider_id(provider_key), "calendar")
+        return replace(descriptor, fallback_ids=self._find_fallback_ids(provider_key))
+
+    def _find_fallback_ids(self, provider_key: str) -> frozenset[str]:
+        """Return no id unless the provider supplies only schedules that have a fallback."""
+        fallback_ids = set()
+        for indicator in self.indicators.values():
+            value_references = (indicator.series, indicator.statement)
+            if any(item and item.provider == provider_key for item in value_references):
+                return frozenset()
+            if indicator.schedule and indicator.schedule.provider == provider_key:
+                if indicator.fallback_schedule is None:
+                    return frozenset()
+                fallback_ids.add(build_provider_id(indicator.fallback_schedule.provider))
+        return frozenset(fallback_ids)
 
     def list_descriptors(self) -> list[SourceDescriptor]:
         return [self.build_descriptor(provider_key) for provider_key in self.providers]
