@@ -95,3 +95,19 @@ async def test_dollar_sign_without_braces_is_sent_unchanged(documents, serve_han
     url = await serve_handler(respond)
 
     assert (await documents.fetch(url + "/?$limit=5", {})).body == b"5"
+
+
+async def test_header_with_a_key_does_not_follow_a_redirect_to_another_origin(
+    documents, serve_handler
+):
+    async def respond(request):
+        return web.Response(text=request.headers.get("X-Key", "no key"))
+
+    async def redirect(_):
+        raise web.HTTPFound(target_url)
+
+    target_url = await serve_handler(respond)
+
+    document = await documents.fetch(await serve_handler(redirect), {"X-Key": "${TEST_API_KEY}"})
+
+    assert document.body == b"no key"

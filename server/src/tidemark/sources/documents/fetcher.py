@@ -19,6 +19,7 @@ MAX_DOCUMENT_BYTES = 10_000_000
 TIMEOUT_SECONDS = 20.0
 
 _VARIABLE_PATTERN = re.compile(r"\$\{(\w+)\}")
+_SECRETS_EXTENSION = "tidemark.secrets"
 _CONDITIONAL_HEADERS = {"etag": "If-None-Match", "last-modified": "If-Modified-Since"}
 
 
@@ -50,6 +51,18 @@ def parse_retry_after_ms(header: str, now_ms: int) -> int:
     return min(max(delay_ms, 0), DAY_MS)
 
 
+async def _remove_redirected_secrets(request: httpx.Request) -> None:
+    """Send a header that holds an environment variable only to the configured host.
+
+    After a redirect, httpx itself removes only `Authorization`.
+    """
+    configured_url, secret_names = request.extensions[_SECRETS_EXTENSION]
+    is_downgrade = (configured_url.scheme, request.url.scheme) == ("https", "http")
+    if request.url.netloc != configured_url.netloc or is_downgrade:
+        for name in secret_names:
+            request.headers.pop(name, None)
+
+
 class DocumentFetcher:
     def __init__(
         self,
@@ -63,7 +76,10 @@ class DocumentFetcher:
         self._environment = environment
         self._timeout_seconds = timeout_seconds
         self._client = httpx.AsyncClient(
-            follow_redirects=True, timeout=None, headers={"User-Agent": "Tidemark"}
+            follow_redirects=True,
+            timeout=None,
+            headers={"User-Agent": "Tidemark"},
+            event_hooks={"request": [_remove_redirected_secrets]},
         )
 
     async def fetch(self, url: str, headers: Mapping[str, str]) -> Document:
@@ -71,11 +87,12 @@ class DocumentFetcher:
         cache_key = self._redis.build_key("documents", hashlib.sha256(url.encode()).hexdigest())
         cached_json = await self._redis.client.get(cache_key)
         cached = _CacheEntry.model_validate_json(cached_json) if cached_json else None
+        secret_names = [name for name, value in headers.items() if _VARIABLE_PATTERN.search(value)]
         request_headers = {name: self._expand(value) for name, value in headers.items()}
         if cached:
             request_headers |= cached.conditional_headers
 
-        response, body = await self._download(self._expand(url), request_headers)
+        response, body = await self._download(self._expand(url), request_headers, secret_names)
         if response.status_code == HTTPStatus.NOT_MODIFIED and cached:
             return cached.document
         if not response.is_success:
@@ -96,12 +113,15 @@ class DocumentFetcher:
                 raise SourceError(f"environment variable {name} is not set")
         return _VARIABLE_PATTERN.sub(lambda match: self._environment[match[1]], text)
 
-    async def _download(self, url: str, headers: dict[str, str]) -> tuple[httpx.Response, bytes]:
+    async def _download(
+        self, url: str, headers: dict[str, str], secret_names: list[str]
+    ) -> tuple[httpx.Response, bytes]:
         body = bytearray()
         try:
+            extensions = {_SECRETS_EXTENSION: (httpx.URL(url), secret_names)}
             async with (
                 asyncio.timeout(self._timeout_seconds),
-                self._client.stream("GET", url, headers=headers) as response,
+                self._client.stream("GET", url, headers=headers, extensions=extensions) as response,
             ):
                 async for chunk in response.aiter_bytes():
                     body += chunk
