@@ -1,5 +1,6 @@
 from tests.support.api_server import open_client
 from tidemark.api.limits import MAX_BODY_BYTES
+from tidemark.core.clock import MINUTE_MS
 
 
 async def get_statuses_for_two_forwarded_addresses(client):
@@ -22,6 +23,15 @@ async def test_request_past_the_rate_limit_is_refused(runtime):
         await client.get("/v1/summary")
         response = await client.get("/v1/summary")
     assert (response.json()["code"], response.headers["Retry-After"]) == ("rate_limited", "60")
+
+
+async def test_rate_limit_resets_after_a_minute(runtime, clock):
+    async with open_client(runtime, requests_per_minute=1) as client:
+        statuses = []
+        for elapsed_ms in (0, MINUTE_MS - 1, 1):
+            clock.advance(elapsed_ms)
+            statuses.append((await client.get("/v1/summary")).status_code)
+    assert statuses == [200, 429, 200]
 
 
 async def test_device_requests_have_their_own_limit(runtime):

@@ -1,14 +1,13 @@
 """ASGI middleware that refuses oversized bodies and excessive request rates."""
 
+from collections import Counter
 from http import HTTPStatus
 
-from limits import RateLimitItemPerMinute
-from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from tidemark.api.errors import build_error_response
+from tidemark.core.clock import MINUTE_MS, SECOND_MS, Clock
 from tidemark.core.config import Settings
 
 MAX_BODY_BYTES = 32_768
@@ -37,22 +36,37 @@ class BodyLimitMiddleware:
         await self._app(scope, receive_within_limit, send)
 
 
+class _RequestQuota:
+    """Allows each address `limit` requests in a one-minute window that all addresses share."""
+
+    def __init__(self, limit: int, clock: Clock) -> None:
+        self.limit = limit
+        self._clock = clock
+        self._request_counts: Counter[str] = Counter()
+        self._window_end = 0
+
+    def admit_request(self, address: str) -> bool:
+        now_ms = self._clock.get_time_ms()
+        if now_ms >= self._window_end:
+            self._request_counts.clear()
+            self._window_end = now_ms + MINUTE_MS
+        self._request_counts[address] += 1
+        return self._request_counts[address] <= self.limit
+
+
 class RateLimitMiddleware:
     """Counts requests per client address, in this process's memory so that none is stored."""
 
-    def __init__(self, app: ASGIApp, settings: Settings) -> None:
+    def __init__(self, app: ASGIApp, settings: Settings, clock: Clock) -> None:
         self._app = app
-        self._limiter = FixedWindowRateLimiter(MemoryStorage())
-        self._general_limit = RateLimitItemPerMinute(settings.requests_per_minute)
-        self._device_limit = RateLimitItemPerMinute(
-            settings.device_requests_per_minute, namespace="device"
-        )
+        self._general_quota = _RequestQuota(settings.requests_per_minute, clock)
+        self._device_quota = _RequestQuota(settings.device_requests_per_minute, clock)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         is_device_request = scope["path"].startswith(_DEVICE_PATHS)
-        limit = self._device_limit if is_device_request else self._general_limit
+        quota = self._device_quota if is_device_request else self._general_quota
         address = scope["client"][0] if scope.get("client") else ""
-        if self._limiter.hit(limit, address):
+        if quota.admit_request(address):
             await self._app(scope, receive, send)
         elif scope["type"] == "websocket":
             await send({"type": "websocket.close"})
@@ -60,7 +74,7 @@ class RateLimitMiddleware:
             response = build_error_response(
                 HTTPStatus.TOO_MANY_REQUESTS,
                 "rate_limited",
-                f"more than {limit.amount} requests per minute from this address",
-                {"Retry-After": str(limit.get_expiry())},
+                f"more than {quota.limit} requests per minute from this address",
+                {"Retry-After": str(MINUTE_MS // SECOND_MS)},
             )
             await response(scope, receive, send)

@@ -31,7 +31,7 @@ async def open_api_app(runtime: Runtime) -> AsyncIterator[ASGIApp]:
     http_app = create_http_app(runtime)
     http_app.state.gateway = gateway
     app = CORSMiddleware(
-        RateLimitMiddleware(socketio.ASGIApp(gateway.server, http_app), settings),
+        RateLimitMiddleware(socketio.ASGIApp(gateway.server, http_app), settings, runtime.clock),
         allow_origins=settings.cors_origins,
         allow_methods=["GET", "POST", "PUT", "DELETE"],
         allow_headers=["Authorization"],
