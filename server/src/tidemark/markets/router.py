@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
 from tidemark.core.schemas import Page
 from tidemark.markets import repository
@@ -10,8 +10,8 @@ router = APIRouter(tags=["markets"])
 
 
 @router.get("/tickers", response_model=Page[Ticker])
-async def list_tickers(runtime: RuntimeDependency) -> Response:
-    return await get_cached_page(runtime, "tickers", lambda: _load_tickers(runtime))
+async def list_tickers(request: Request, runtime: RuntimeDependency) -> Response:
+    return await get_cached_page(request, "tickers", lambda: _load_tickers(runtime))
 
 
 async def _load_tickers(runtime: Runtime) -> list[Ticker]:

@@ -2,7 +2,7 @@ from collections.abc import Awaitable, Callable, Hashable, Sequence
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Path, Query, Request, Response
 from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -107,7 +107,7 @@ async def list_liquidations(
 
 @router.get("/notional-totals", response_model=Page[NotionalTotals])
 async def list_notional_totals(
-    runtime: RuntimeDependency, symbol: Symbol | None = None
+    request: Request, runtime: RuntimeDependency, symbol: Symbol | None = None
 ) -> Response:
     """One item for each window."""
 
@@ -116,7 +116,7 @@ async def list_notional_totals(
             await _validate_symbol(session, symbol)
             return await list_window_totals(session, symbol, runtime.clock.get_time_ms())
 
-    return await get_cached_page(runtime, ("totals", symbol), load_totals)
+    return await get_cached_page(request, ("totals", symbol), load_totals)
 
 
 async def _get_page(
