@@ -9,7 +9,7 @@ from tests.support.waiting import wait_until
 from tidemark.alerts.delivery import BATCH_SIZE, RESULTS_KEY_PARTS, STALL_PAUSE_MS, deliver_pushes
 from tidemark.alerts.dispatch import dispatch_alerts
 from tidemark.alerts.outbox import DELIVER_TASK_NAME
-from tidemark.alerts.retry_policy import FIRST_RETRY_DELAY_MS, MAX_ATTEMPT_COUNT, MAX_RETRY_DELAY_MS
+from tidemark.alerts.retry_policy import BACKOFF, MAX_ATTEMPT_COUNT
 from tidemark.core.clock import MINUTE_MS, SECOND_MS
 from tidemark.push.sender import PushOutcome, PushResult
 
@@ -104,7 +104,7 @@ async def test_temporary_failure_is_retried_with_doubling_delays(
     for _ in range(8):
         await deliver_pushes(runtime)
         attempt_counts.append(len(sender.attempted_tokens))
-        clock.advance(FIRST_RETRY_DELAY_MS)
+        clock.advance(BACKOFF.first_delay_ms)
 
     assert attempt_counts == [1, 2, 2, 3, 3, 3, 3, 4]
 
@@ -128,7 +128,7 @@ async def test_push_is_abandoned_after_its_last_attempt(queue_alert, runtime, se
     sender.results[TOKEN] = UNAVAILABLE
     for _ in range(MAX_ATTEMPT_COUNT + 1):
         await deliver_pushes(runtime)
-        clock.advance(MAX_RETRY_DELAY_MS)
+        clock.advance(BACKOFF.max_delay_ms)
 
     assert await read_result_counts(redis) == {
         "ios:unavailable": MAX_ATTEMPT_COUNT,

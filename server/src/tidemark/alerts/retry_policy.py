@@ -6,12 +6,12 @@ from dataclasses import dataclass, field
 
 from tidemark.alerts.outbox import Delivery
 from tidemark.core.clock import HOUR_MS, MINUTE_MS, SECOND_MS
+from tidemark.core.retry import Backoff
 from tidemark.push.sender import PushOutcome, PushResult
 
-FIRST_RETRY_DELAY_MS = 5 * SECOND_MS
-MAX_RETRY_DELAY_MS = 10 * MINUTE_MS
 MAX_ATTEMPT_COUNT = 13
 """The attempts span about an hour."""
+BACKOFF = Backoff(first_delay_ms=5 * SECOND_MS, max_delay_ms=10 * MINUTE_MS)
 _MAX_RETRY_AFTER_MS = HOUR_MS
 
 _RETRIED_OUTCOMES = (PushOutcome.UNAVAILABLE, PushOutcome.MISCONFIGURED, PushOutcome.BAD_TOKEN)
@@ -48,11 +48,7 @@ def resolve_batch(attempts: Sequence[SendAttempt], started_at: int, now: int) ->
             resolution.finished_ids.append(delivery.id)
             resolution.result_counts["abandoned"] += 1
         else:
-            due_at = now + _compute_retry_delay_ms(delivery.failure_count, result.retry_after_ms)
+            retry_after_ms = min(result.retry_after_ms, _MAX_RETRY_AFTER_MS)
+            due_at = now + BACKOFF.compute_delay_ms(delivery.failure_count, retry_after_ms)
             resolution.retry_ids_by_due_at[due_at].append(delivery.id)
     return resolution
-
-
-def _compute_retry_delay_ms(failure_count: int, retry_after_ms: int) -> int:
-    backoff_ms = min(FIRST_RETRY_DELAY_MS << failure_count, MAX_RETRY_DELAY_MS)
-    return max(backoff_ms, min(retry_after_ms, _MAX_RETRY_AFTER_MS))

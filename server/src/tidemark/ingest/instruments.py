@@ -7,7 +7,8 @@ import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
 from tidemark.charts.tasks import BACKFILL_TASK_NAME
-from tidemark.core.clock import HOUR_MS, MINUTE_MS
+from tidemark.core.clock import HOUR_MS, MINUTE_MS, SECOND_MS
+from tidemark.core.retry import Backoff
 from tidemark.markets.selection import select_tracked_instruments
 from tidemark.markets.service import store_instruments
 from tidemark.markets.tasks import MARKET_CAPS_TASK_NAME
@@ -17,8 +18,7 @@ from tidemark.sources.exchange.types import ExchangeClient, ExchangeError
 REFRESH_INTERVAL_MS = HOUR_MS
 
 _MIN_REFRESH_INTERVAL_MS = MINUTE_MS
-_FIRST_RETRY_DELAY_SECONDS = 1
-_MAX_RETRY_DELAY_SECONDS = 30
+_BACKOFF = Backoff(first_delay_ms=SECOND_MS, max_delay_ms=30 * SECOND_MS)
 _CHECK_INTERVAL_SECONDS = 0.25
 _DEPENDENT_TASK_NAMES = (MARKET_CAPS_TASK_NAME, BACKFILL_TASK_NAME)
 
@@ -47,16 +47,16 @@ class InstrumentRefresher:
         self._interval_ms = _MIN_REFRESH_INTERVAL_MS
 
     async def run(self) -> None:
-        retry_delay_seconds = _FIRST_RETRY_DELAY_SECONDS
+        failure_count = 0
         while True:
             try:
                 await self._refresh_if_due()
             except (ExchangeError, SQLAlchemyError) as error:
                 logger.warning("instruments were not refreshed", reason=str(error))
-                await asyncio.sleep(retry_delay_seconds)
-                retry_delay_seconds = min(2 * retry_delay_seconds, _MAX_RETRY_DELAY_SECONDS)
+                await asyncio.sleep(_BACKOFF.compute_delay_ms(failure_count) / SECOND_MS)
+                failure_count += 1
             else:
-                retry_delay_seconds = _FIRST_RETRY_DELAY_SECONDS
+                failure_count = 0
                 await asyncio.sleep(_CHECK_INTERVAL_SECONDS)
 
     async def _refresh_if_due(self) -> None:

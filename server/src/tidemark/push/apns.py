@@ -11,7 +11,8 @@ import orjson
 
 from tidemark.core.clock import MINUTE_MS, SECOND_MS, Clock
 from tidemark.core.redis import NamespacedRedis
-from tidemark.push.http2 import Http2Client, parse_json_object, parse_retry_after_ms
+from tidemark.core.retry import parse_retry_after_ms
+from tidemark.push.http2 import Http2Client, parse_json_object
 from tidemark.push.sender import TIME_TO_LIVE_SECONDS, PushMessage, PushOutcome, PushResult
 
 # APNs refuses a provider token that is over 60 minutes old or replaced within 20 minutes.
@@ -50,7 +51,7 @@ def build_apns_payload(message: PushMessage) -> bytes:
     return orjson.dumps({"aps": aps, "body": message.data})
 
 
-def classify_apns_response(response: httpx.Response) -> PushResult:
+def classify_apns_response(response: httpx.Response, now_ms: int) -> PushResult:
     if response.status_code == HTTPStatus.OK:
         return PushResult(PushOutcome.SENT)
     body = parse_json_object(response)
@@ -59,7 +60,7 @@ def classify_apns_response(response: httpx.Response) -> PushResult:
     return PushResult(
         _OUTCOMES_BY_REASON.get(reason, status_outcome),
         reason,
-        parse_retry_after_ms(response),
+        parse_retry_after_ms(response.headers.get("retry-after", ""), now_ms),
         unregistered_at=body.get("timestamp"),
     )
 
@@ -97,7 +98,7 @@ class ApnsSender:
             )
         except httpx.RequestError as error:
             return PushResult(PushOutcome.UNAVAILABLE, type(error).__name__)
-        return classify_apns_response(response)
+        return classify_apns_response(response, self._clock.get_time_ms())
 
     async def close(self) -> None:
         await self._http.close()

@@ -10,7 +10,8 @@ import orjson
 from pydantic import BaseModel, Field
 
 from tidemark.core.clock import MINUTE_MS, SECOND_MS, Clock
-from tidemark.push.http2 import Http2Client, parse_json_object, parse_retry_after_ms
+from tidemark.core.retry import parse_retry_after_ms
+from tidemark.push.http2 import Http2Client, parse_json_object
 from tidemark.push.sender import TIME_TO_LIVE_SECONDS, PushMessage, PushOutcome, PushResult
 
 # The app creates both notification channels.
@@ -53,7 +54,7 @@ def build_fcm_payload(token: str, message: PushMessage) -> bytes:
     return orjson.dumps({"message": {"token": token, "data": data, "android": android}})
 
 
-def classify_fcm_response(response: httpx.Response) -> PushResult:
+def classify_fcm_response(response: httpx.Response, now_ms: int) -> PushResult:
     if response.status_code == HTTPStatus.OK:
         return PushResult(PushOutcome.SENT)
     error = parse_json_object(response).get("error", {})
@@ -62,7 +63,7 @@ def classify_fcm_response(response: httpx.Response) -> PushResult:
         (detail["errorCode"] for detail in error.get("details", []) if "errorCode" in detail),
         error.get("status", f"HTTP {response.status_code}"),
     )
-    retry_after_ms = parse_retry_after_ms(response)
+    retry_after_ms = parse_retry_after_ms(response.headers.get("retry-after", ""), now_ms)
     if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
         retry_after_ms = retry_after_ms or _DEFAULT_QUOTA_RETRY_MS
     outcome = _OUTCOMES_BY_ERROR_CODE.get(reason, _classify_failure_status(response))
@@ -100,7 +101,7 @@ class FcmSender:
             return PushResult(PushOutcome.UNAVAILABLE, type(error).__name__)
         if response.status_code == HTTPStatus.UNAUTHORIZED:
             self._refresh_at = 0
-        return classify_fcm_response(response)
+        return classify_fcm_response(response, self._clock.get_time_ms())
 
     async def close(self) -> None:
         await self._http.close()

@@ -7,8 +7,6 @@ from typing import Any
 
 import httpx
 
-from tidemark.core.clock import SECOND_MS
-
 MAX_CONCURRENT_REQUESTS = 50
 # Cancelling a request leaks its HTTP/2 stream, so only httpx's own timeout may end one.
 DEFAULT_TIMEOUT_SECONDS = 5.0
@@ -64,8 +62,3 @@ def parse_json_object(response: httpx.Response) -> dict[str, Any]:
     except ValueError:
         return {}
     return body if isinstance(body, dict) else {}
-
-
-def parse_retry_after_ms(response: httpx.Response) -> int:
-    seconds = response.headers.get("retry-after", "")
-    return int(seconds) * SECOND_MS if seconds.isdecimal() else 0

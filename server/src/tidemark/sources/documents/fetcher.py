@@ -4,15 +4,15 @@ import asyncio
 import hashlib
 import re
 from collections.abc import Mapping
-from email.utils import parsedate_to_datetime
 from http import HTTPStatus
 from typing import NamedTuple
 
 import httpx
 from pydantic import BaseModel
 
-from tidemark.core.clock import DAY_MS, SECOND_MS, Clock
+from tidemark.core.clock import DAY_MS, Clock
 from tidemark.core.redis import NamespacedRedis
+from tidemark.core.retry import parse_retry_after_ms
 from tidemark.sources.documents.errors import SourceError
 
 MAX_DOCUMENT_BYTES = 10_000_000
@@ -37,18 +37,6 @@ class HttpStatusError(SourceError):
     def __init__(self, status_code: int, retry_after_ms: int) -> None:
         super().__init__(f"HTTP status {status_code}", retry_after_ms)
         self.status_code = status_code
-
-
-def parse_retry_after_ms(header: str, now_ms: int) -> int:
-    """Read a `Retry-After` header, in seconds or as a date; at most one day."""
-    try:
-        if header.isdecimal():
-            delay_ms = int(header) * SECOND_MS
-        else:
-            delay_ms = int(parsedate_to_datetime(header).timestamp() * SECOND_MS) - now_ms
-    except ValueError:
-        return 0
-    return min(max(delay_ms, 0), DAY_MS)
 
 
 async def _remove_redirected_secrets(request: httpx.Request) -> None:
