@@ -2,10 +2,10 @@ from decimal import Decimal
 
 import pytest
 
+from tidemark.core.trading import compute_change_pct
 from tidemark.markets.schemas import OpenInterestPoint
 from tidemark.whales.classification import (
     classify_futures_trade,
-    compute_change_pct,
     find_open_interest,
 )
 

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from tidemark.core.clock import DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS
 from tidemark.core.intervals import Interval, get_open_time
+from tidemark.core.trading import compute_change_pct
 from tidemark.sources.exchange.types import Candle
 
 WINDOW_MINUTES = 60
@@ -42,10 +43,9 @@ def list_candle_ranges(released_at: int, now_ms: int) -> list[tuple[int, int]]:
     return [(start, min(end, current_minute)) for start, end in ranges if start < current_minute]
 
 
-def _compute_change_pct(start_price: Decimal | None, end_price: Decimal | None) -> float | None:
-    if not start_price or end_price is None:
-        return None
-    return float(round((end_price / start_price - 1) * 100, _DECIMAL_PLACES))
+def _compute_move_pct(start_price: Decimal | None, end_price: Decimal | None) -> float | None:
+    change_pct = compute_change_pct(start_price, end_price)
+    return None if change_pct is None else float(round(change_pct, _DECIMAL_PLACES))
 
 
 def compute_reaction(released_at: int, candles: Iterable[Candle]) -> Reaction:
@@ -54,11 +54,11 @@ def compute_reaction(released_at: int, candles: Iterable[Candle]) -> Reaction:
     hour_start = release_minute - _WINDOW_MS
     release_price = prices.get(release_minute)
     return Reaction(
-        pre_60_pct=_compute_change_pct(prices.get(hour_start), release_price),
-        post_60_pct=_compute_change_pct(release_price, prices.get(hour_end)),
-        day_close_pct=_compute_change_pct(release_price, prices.get(day_close)),
+        pre_60_pct=_compute_move_pct(prices.get(hour_start), release_price),
+        post_60_pct=_compute_move_pct(release_price, prices.get(hour_end)),
+        day_close_pct=_compute_move_pct(release_price, prices.get(day_close)),
         path=[
-            _compute_change_pct(release_price, prices.get(time))
+            _compute_move_pct(release_price, prices.get(time))
             for time in range(hour_start, hour_end + 1, MINUTE_MS)
         ],
     )

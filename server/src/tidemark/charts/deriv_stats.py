@@ -13,6 +13,7 @@ from tidemark.charts.models import DerivStatsRow
 from tidemark.charts.schemas import DerivStats
 from tidemark.core.clock import DAY_MS, MINUTE_MS
 from tidemark.core.intervals import Interval, get_open_time
+from tidemark.core.trading import compute_change_pct
 from tidemark.markets import repository as markets
 from tidemark.markets.schemas import OpenInterestPoint
 from tidemark.runtime import Runtime
@@ -36,9 +37,10 @@ def compute_24h_change_pct(points: Sequence[OpenInterestPoint]) -> float | None:
         return None
     reference_time = points[-1].time - DAY_MS
     reference = min(points, key=lambda point: abs(point.time - reference_time))
-    if abs(reference.time - reference_time) > _CHANGE_TOLERANCE_MS or not reference.open_interest:
+    if abs(reference.time - reference_time) > _CHANGE_TOLERANCE_MS:
         return None
-    return float(round((points[-1].open_interest / reference.open_interest - 1) * 100, 2))
+    change_pct = compute_change_pct(reference.open_interest, points[-1].open_interest)
+    return None if change_pct is None else float(round(change_pct, 2))
 
 
 def downsample_history(points: Sequence[OpenInterestPoint]) -> list[OpenInterestPoint]:

@@ -2,14 +2,13 @@
 
 from decimal import Decimal
 
+from tidemark.core.trading import compute_change_pct
 from tidemark.markets.schemas import TickerUpdate
 from tidemark.sources.exchange.types import Ticker
 
 
 def build_ticker_update(ticker: Ticker) -> TickerUpdate:
-    change_pct = (
-        (ticker.last_price / ticker.open_price - 1) * 100 if ticker.open_price else Decimal(0)
-    )
+    change_pct = compute_change_pct(ticker.open_price, ticker.last_price) or Decimal(0)
     return TickerUpdate(
         symbol=ticker.symbol,
         last_price=ticker.last_price,

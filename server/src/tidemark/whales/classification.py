@@ -35,12 +35,6 @@ def is_sample_expected(samples: Sequence[OpenInterestPoint], trade_time: int, no
     )
 
 
-def compute_change_pct(before: Decimal | None, after: Decimal | None) -> Decimal | None:
-    if not before or after is None:
-        return None
-    return (after - before) * 100 / before
-
-
 def classify_futures_trade(side: TradeSide, change_pct: Decimal | None) -> WhaleLabel:
     if change_pct is None or abs(change_pct) < OPEN_INTEREST_THRESHOLD_PCT:
         return "large"

@@ -3,13 +3,13 @@ from decimal import ROUND_DOWN, Decimal
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tidemark.core.clock import DAY_MS, HOUR_MS, SECOND_MS
+from tidemark.core.trading import compute_change_pct
 from tidemark.events.log import DISPATCH_TASK_NAME, append_events
 from tidemark.markets.thresholds import OPEN_INTEREST_WINDOW_MS
 from tidemark.runtime import Runtime, TaskDefinition
 from tidemark.whales import repository, totals
 from tidemark.whales.classification import (
     classify_futures_trade,
-    compute_change_pct,
     find_open_interest,
     is_sample_expected,
 )
