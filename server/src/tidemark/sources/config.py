@@ -8,10 +8,10 @@ from pydantic import ValidationError, field_validator
 
 from tidemark.core.clock import MINUTE_MS
 from tidemark.core.errors import ConfigurationError, describe_validation_errors
+from tidemark.sources.config_model import ConfigModel
 from tidemark.sources.descriptor import SourceDescriptor, SourceKind
 from tidemark.sources.documents.calendar_config import CalendarSources
 from tidemark.sources.documents.config import (
-    ConfigModel,
     MarketCapSource,
     NewsSource,
     SummarySources,

@@ -8,8 +8,9 @@ from zoneinfo import ZoneInfo
 
 from pydantic import Field, NaiveDatetime, Strict, field_validator, model_validator
 
+from tidemark.sources.config_model import ConfigModel
 from tidemark.sources.descriptor import SourceDescriptor
-from tidemark.sources.documents.config import ConfigModel, DocumentSource, JmesPath
+from tidemark.sources.documents.config import DocumentSource, JmesPath
 
 IndicatorCode = Literal[
     "cpi",

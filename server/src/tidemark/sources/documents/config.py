@@ -5,9 +5,10 @@ from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
 import jmespath
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, Field
 
 from tidemark.core.clock import SECOND_MS
+from tidemark.sources.config_model import ConfigModel, HttpUrl
 from tidemark.sources.descriptor import SourceDescriptor, SourceKind
 
 NewsRegion = Literal["domestic", "foreign"]
@@ -28,12 +29,7 @@ def _validate_encoding(encoding: str) -> str:
     return encoding
 
 
-HttpUrl = Annotated[str, Field(pattern=r"^https?://[^\s/]+\S*$")]
 JmesPath = Annotated[str, AfterValidator(_validate_expression)]
-
-
-class ConfigModel(BaseModel):
-    model_config = ConfigDict(extra="forbid", frozen=True)
 
 
 class DocumentSource(ConfigModel):

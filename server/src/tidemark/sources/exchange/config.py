@@ -2,25 +2,24 @@
 
 from typing import Annotated, Self
 
-from pydantic import BaseModel, ConfigDict, Field, field_validator, model_validator
+from pydantic import Field, field_validator, model_validator
+
+from tidemark.sources.config_model import ConfigModel, HttpUrl
 
 SUPPORTED_EXCHANGE_IDS = ("binance", "binanceusdm", "bybit", "okx")
 
-_HttpUrl = Annotated[str, Field(pattern=r"^https?://[^\s/]+\S*$")]
 _WebSocketUrl = Annotated[str, Field(pattern=r"^wss?://[^\s/]+\S*$")]
 
 
-class VenueConfig(BaseModel):
+class VenueConfig(ConfigModel):
     """One market of an exchange, by ccxt id.
 
     `rest_url` and `websocket_url` replace the scheme and host of every URL that ccxt knows for the
     exchange; the exchange's own paths are appended.
     """
 
-    model_config = ConfigDict(extra="forbid", frozen=True)
-
     id: str
-    rest_url: _HttpUrl | None = None
+    rest_url: HttpUrl | None = None
     websocket_url: _WebSocketUrl | None = None
 
     @field_validator("id")
@@ -40,11 +39,9 @@ class VenueConfig(BaseModel):
         return self
 
 
-class ExchangeConfig(BaseModel):
-    model_config = ConfigDict(extra="forbid", frozen=True)
-
+class ExchangeConfig(ConfigModel):
     name: str = Field(min_length=1)
-    credit_url: _HttpUrl | None = None
+    credit_url: HttpUrl | None = None
     symbol_limit: int = Field(default=100, ge=1, le=1_000)
     futures: VenueConfig
     spot: VenueConfig | None = None
