@@ -3,10 +3,12 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Self
 
 from tidemark.calendar.catalog import HISTORY_DURATION_MS
 from tidemark.calendar.schedule import get_local_date, select_release_times
 from tidemark.calendar.schemas import IndicatorCode
+from tidemark.runtime import WorkerRuntime
 from tidemark.sources.documents.calendar_config import (
     CalendarSources,
     Endpoint,
@@ -46,6 +48,10 @@ class CalendarReader:
     sources: CalendarSources
     documents: DocumentFetcher
     now_ms: int
+
+    @classmethod
+    def create(cls, runtime: WorkerRuntime) -> Self:
+        return cls(runtime.sources.calendar, runtime.documents, runtime.clock.get_time_ms())
 
     async def fetch_schedule(self, document: ScheduleReference) -> dict[IndicatorCode, list[int]]:
         """Return the release times of every indicator that refers to the same document."""

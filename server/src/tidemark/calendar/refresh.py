@@ -1,20 +1,14 @@
-"""Reads the calendar's sources when they are due and stores what is new."""
+"""Polls each of the calendar's sources when it is due."""
 
 import asyncio
 from collections.abc import Awaitable, Callable, Iterable, Mapping
 from dataclasses import dataclass
 from functools import partial
-from http import HTTPStatus
 
 from tidemark.calendar import repository
-from tidemark.calendar.catalog import HISTORY_DURATION_MS, INDICATORS
-from tidemark.calendar.headlines import Headline, build_decision, list_decisions, list_headlines
-from tidemark.calendar.measurement import MEASURE_TASK_NAME
+from tidemark.calendar.catalog import HISTORY_DURATION_MS
 from tidemark.calendar.publications import (
     MAX_RESULT_DELAY_MS,
-    build_result_events,
-    list_publications,
-    select_new_publications,
 )
 from tidemark.calendar.reader import (
     CalendarReader,
@@ -22,22 +16,18 @@ from tidemark.calendar.reader import (
     build_statement_source_id,
     list_schedule_documents,
 )
-from tidemark.calendar.schedule import ScheduledRelease, find_pending_release, get_local_date
-from tidemark.calendar.schemas import IndicatorCode
+from tidemark.calendar.schedule import find_pending_release
 from tidemark.calendar.service import load_schedules
+from tidemark.calendar.values import ValueRefresher
 from tidemark.core.clock import HOUR_MS, MINUTE_MS, SECOND_MS
-from tidemark.events.log import DISPATCH_TASK_NAME, append_events
 from tidemark.freshness.polling import poll_source
 from tidemark.freshness.repository import get_success_times, record_success
 from tidemark.runtime import WorkerRuntime
 from tidemark.sources.documents.calendar_config import (
     CalendarProvider,
-    CalendarSources,
-    EndpointReference,
     ScheduleReference,
     build_provider_id,
 )
-from tidemark.sources.documents.fetcher import HttpStatusError
 
 _FAST_POLL_DURATION_MS = 2 * HOUR_MS
 _LATE_POLL_INTERVAL_MS = 5 * MINUTE_MS
@@ -85,10 +75,6 @@ async def _run_polls(
     )
 
 
-def _create_reader(runtime: WorkerRuntime) -> CalendarReader:
-    return CalendarReader(runtime.sources.calendar, runtime.documents, runtime.clock.get_time_ms())
-
-
 def _list_schedule_polls(runtime: WorkerRuntime) -> list[_Poll]:
     sources = runtime.sources.calendar
     return [
@@ -102,7 +88,7 @@ def _list_schedule_polls(runtime: WorkerRuntime) -> list[_Poll]:
 
 
 async def _refresh_schedule(runtime: WorkerRuntime, document: ScheduleReference) -> None:
-    times_by_code = await _create_reader(runtime).fetch_schedule(document)
+    times_by_code = await CalendarReader.create(runtime).fetch_schedule(document)
     now_ms = runtime.clock.get_time_ms()
     async with runtime.sessions.begin() as session:
         for code, times in times_by_code.items():
@@ -122,7 +108,7 @@ async def _list_value_polls(runtime: WorkerRuntime) -> list[_Poll]:
     polls = []
     for code, indicator in sources.indicators.items():
         pending_at = find_pending_release(schedules[code], publication_times.get(code), now_ms)
-        refresher = _ValueRefresher(runtime, code, is_backfill=code not in publication_times)
+        refresher = ValueRefresher(runtime, code, is_backfill=code not in publication_times)
         polls.append(
             _Poll(
                 build_series_source_id(sources, code),
@@ -141,62 +127,6 @@ async def _list_value_polls(runtime: WorkerRuntime) -> list[_Poll]:
                 )
             )
     return polls
-
-
-@dataclass(frozen=True)
-class _ValueRefresher:
-    runtime: WorkerRuntime
-    code: IndicatorCode
-    is_backfill: bool
-
-    @property
-    def sources(self) -> CalendarSources:
-        return self.runtime.sources.calendar
-
-    async def refresh_series(self) -> None:
-        definition = INDICATORS[self.code]
-        reader = _create_reader(self.runtime)
-        observations = await reader.fetch_series(self.sources.indicators[self.code].series)
-        async with self.runtime.sessions() as session:
-            schedules = await load_schedules(
-                session, self.sources, reader.now_ms, HISTORY_DURATION_MS
-            )
-        releases = schedules[self.code]
-        if definition.frequency == "daily":
-            dates = {get_local_date(item.release_at, self.sources.timezone) for item in releases}
-            headlines = list_decisions(definition, observations, sorted(dates))
-        else:
-            headlines = list_headlines(definition, observations)
-        await self._store(headlines, releases)
-
-    async def refresh_statement(self, statement: EndpointReference, release_at: int) -> None:
-        release_date = get_local_date(release_at, self.sources.timezone)
-        try:
-            rate = await _create_reader(self.runtime).fetch_statement(statement, release_date)
-        except HttpStatusError as error:
-            # The page does not exist until the statement is out, which must not cause backoff.
-            if error.status_code == HTTPStatus.NOT_FOUND:
-                return
-            raise
-        decision = build_decision(INDICATORS[self.code], release_date, rate)
-        await self._store([decision], [ScheduledRelease(release_at)])
-
-    async def _store(self, headlines: list[Headline], releases: list[ScheduledRelease]) -> None:
-        runtime, timezone = self.runtime, self.sources.timezone
-        now_ms = runtime.clock.get_time_ms()
-        indicator = self.sources.indicators[self.code]
-        publications = list_publications(headlines, releases, indicator, timezone, now_ms)
-        async with runtime.sessions.begin() as session:
-            stored = await repository.list_publications(session, self.code)
-            new_publications = select_new_publications(publications, stored, timezone)
-            if not new_publications:
-                return
-            inserted = await repository.insert_publications(session, self.code, new_publications)
-            events = [] if self.is_backfill else build_result_events(self.code, inserted, now_ms)
-            event_count = await append_events(session, events, runtime.clock)
-        if event_count:
-            await runtime.task_queue.enqueue(DISPATCH_TASK_NAME)
-        await runtime.task_queue.enqueue(MEASURE_TASK_NAME)
 
 
 async def _record_provider_freshness(runtime: WorkerRuntime) -> None:
