@@ -17,20 +17,18 @@ indicatorCodes}`. An invalid body gets status 400 and `{"error": message}`.
 
 from collections.abc import Callable
 from dataclasses import replace
-from typing import Literal, Self, TypeVar
+from typing import Literal, Self
 
 from aiohttp import web
-from pydantic import Field, ValidationError, model_validator
+from pydantic import Field, model_validator
 
 from dev.upstream.calendar.reports import REPORTS_BY_CODE, ScheduleName
 from dev.upstream.calendar.simulator import TIMEZONE, CalendarSimulator, Release
-from dev.upstream.exchange.schemas import ControlModel
+from dev.upstream.control import ControlModel, create_control_route
 from tidemark.calendar.schedule import convert_to_epoch_ms, get_local_date
 from tidemark.calendar.schemas import IndicatorCode
 from tidemark.core.clock import MINUTE_MS, SECOND_MS
 from tidemark.core.schemas import EpochMs
-
-_Body = TypeVar("_Body", bound=ControlModel)
 
 
 class IndicatorRequest(ControlModel):
@@ -57,7 +55,7 @@ class _Controller:
     def __init__(self, simulator: CalendarSimulator) -> None:
         self._simulator = simulator
 
-    def schedule_release(self, body: ScheduleRequest) -> object:
+    async def schedule_release(self, body: ScheduleRequest) -> object:
         report = REPORTS_BY_CODE[body.indicator_code]
         delay_ms = round((body.in_minutes or 0) * MINUTE_MS)
         time = body.release_at or self._simulator.clock.get_time_ms() + delay_ms
@@ -70,19 +68,19 @@ class _Controller:
             body, lambda item: replace(item, time=time, is_withheld=body.is_withheld)
         )
 
-    def cancel_release(self, body: IndicatorRequest) -> object:
+    async def cancel_release(self, body: IndicatorRequest) -> object:
         return self._update(body, lambda release: replace(release, is_cancelled=True))
 
-    def withhold_value(self, body: IndicatorRequest) -> object:
+    async def withhold_value(self, body: IndicatorRequest) -> object:
         return self._update(body, lambda release: replace(release, is_withheld=True))
 
-    def publish_value(self, body: IndicatorRequest) -> object:
+    async def publish_value(self, body: IndicatorRequest) -> object:
         return self._update(body, lambda release: replace(release, is_withheld=False))
 
-    def set_failures(self, body: FailureRequest) -> None:
+    async def set_failures(self, body: FailureRequest) -> None:
         self._simulator.failing_sources = set(body.sources)
 
-    def reset_state(self, _: ControlModel) -> None:
+    async def reset_state(self, _: ControlModel) -> None:
         self._simulator.reset_state()
 
     def _update(self, body: IndicatorRequest, change: Callable[[Release], Release]) -> object:
@@ -93,26 +91,13 @@ class _Controller:
         return {"releaseAt": release.time, "indicatorCodes": codes}
 
 
-def _create_route(
-    name: str, body_type: type[_Body], action: Callable[[_Body], object]
-) -> web.RouteDef:
-    async def handle_request(request: web.Request) -> web.Response:
-        try:
-            body = body_type.model_validate_json(await request.read() or b"{}")
-        except ValidationError as error:
-            return web.json_response({"error": str(error)}, status=400)
-        return web.json_response(action(body) or {})
-
-    return web.post(f"/control/calendar/{name}", handle_request)
-
-
 def create_control_routes(simulator: CalendarSimulator) -> list[web.RouteDef]:
     controller = _Controller(simulator)
     return [
-        _create_route("schedule", ScheduleRequest, controller.schedule_release),
-        _create_route("cancel", IndicatorRequest, controller.cancel_release),
-        _create_route("withhold", IndicatorRequest, controller.withhold_value),
-        _create_route("publish", IndicatorRequest, controller.publish_value),
-        _create_route("failures", FailureRequest, controller.set_failures),
-        _create_route("reset", ControlModel, controller.reset_state),
+        create_control_route("calendar/schedule", ScheduleRequest, controller.schedule_release),
+        create_control_route("calendar/cancel", IndicatorRequest, controller.cancel_release),
+        create_control_route("calendar/withhold", IndicatorRequest, controller.withhold_value),
+        create_control_route("calendar/publish", IndicatorRequest, controller.publish_value),
+        create_control_route("calendar/failures", FailureRequest, controller.set_failures),
+        create_control_route("calendar/reset", ControlModel, controller.reset_state),
     ]

@@ -32,22 +32,16 @@ GET
 """
 
 import asyncio
-from collections.abc import Awaitable, Callable
 from decimal import Decimal
-from typing import TypeVar
 
 from aiohttp import web
-from pydantic import ValidationError
-from pydantic_core import to_json
 
+from dev.upstream.control import ControlModel, InvalidRequestError, create_control_route
 from dev.upstream.exchange import schemas
-from dev.upstream.exchange.simulator import ExchangeSimulator, InvalidRequestError
+from dev.upstream.exchange.simulator import ExchangeSimulator
 from tidemark.core.clock import SECOND_MS
 
-_PATH_PREFIX = "/control/exchange/"
 _BURST_BATCH_SIZE = 1_000
-
-_Body = TypeVar("_Body", bound=schemas.ControlModel)
 
 
 class _Controller:
@@ -96,7 +90,7 @@ class _Controller:
         for contract in [simulator.get_contract(symbol) for symbol in symbols]:
             contract.history.add_move(now, body.duration_seconds, body.change_pct / 100)
 
-    async def drop_connections(self, _: schemas.ControlModel) -> None:
+    async def drop_connections(self, _: ControlModel) -> None:
         self._hub.drop_connections()
 
     async def silence_streams(self, body: schemas.SilenceRequest) -> None:
@@ -123,10 +117,10 @@ class _Controller:
         if body.is_down:
             self._hub.drop_connections()
 
-    async def reset_state(self, _: schemas.ControlModel) -> None:
+    async def reset_state(self, _: ControlModel) -> None:
         self._simulator.reset()
 
-    async def get_statistics(self, _: schemas.ControlModel) -> object:
+    async def get_statistics(self, _: ControlModel) -> object:
         windows = self._simulator.weight_windows
         return {
             "peakWeights": {name: window.peak_weight for name, window in windows.items()},
@@ -134,59 +128,54 @@ class _Controller:
             "requestCounts": self._simulator.request_counts,
         }
 
-    async def get_subscriptions(self, _: schemas.ControlModel) -> object:
+    async def get_subscriptions(self, _: ControlModel) -> object:
         streams: dict[str, list[str]] = {"futures": [], "spot": []}
         for connection in self._hub.connections:
             streams[connection.market] += sorted(connection.streams)
         return {"connectionCount": len(self._hub.connections), **streams}
 
-    async def get_sent_orders(self, _: schemas.ControlModel) -> object:
+    async def get_sent_orders(self, _: ControlModel) -> object:
         return {
             "whaleTrades": list(self._simulator.sent_whale_trades),
             "liquidations": list(self._simulator.sent_liquidations),
         }
 
 
-def _create_route(
-    method: str, name: str, body_type: type[_Body], action: Callable[[_Body], Awaitable[object]]
-) -> web.RouteDef:
-    async def handle_request(request: web.Request) -> web.Response:
-        try:
-            result = await action(body_type.model_validate_json(await request.read() or b"{}"))
-        except (ValidationError, InvalidRequestError) as error:
-            return web.json_response({"error": str(error)}, status=400)
-        return web.json_response(body=to_json(result or {}, by_alias=True))
-
-    return web.route(method, _PATH_PREFIX + name, handle_request)
-
-
 def create_control_routes(simulator: ExchangeSimulator) -> list[web.RouteDef]:
     controller = _Controller(simulator)
-    no_body = schemas.ControlModel
     return [
-        _create_route("POST", "trades", schemas.TradeRequest, controller.send_trade),
-        _create_route(
-            "POST", "liquidations", schemas.LiquidationRequest, controller.send_liquidation
+        create_control_route("exchange/trades", schemas.TradeRequest, controller.send_trade),
+        create_control_route(
+            "exchange/liquidations", schemas.LiquidationRequest, controller.send_liquidation
         ),
-        _create_route("POST", "burst", schemas.BurstRequest, controller.send_burst),
-        _create_route(
-            "POST", "open-interest", schemas.OpenInterestRequest, controller.set_open_interest
+        create_control_route("exchange/burst", schemas.BurstRequest, controller.send_burst),
+        create_control_route(
+            "exchange/open-interest", schemas.OpenInterestRequest, controller.set_open_interest
         ),
-        _create_route("POST", "price-move", schemas.PriceMoveRequest, controller.move_prices),
-        _create_route("POST", "drop", no_body, controller.drop_connections),
-        _create_route("POST", "silence", schemas.SilenceRequest, controller.silence_streams),
-        _create_route(
-            "POST",
-            "malformed-frame",
+        create_control_route(
+            "exchange/price-move", schemas.PriceMoveRequest, controller.move_prices
+        ),
+        create_control_route("exchange/drop", ControlModel, controller.drop_connections),
+        create_control_route(
+            "exchange/silence", schemas.SilenceRequest, controller.silence_streams
+        ),
+        create_control_route(
+            "exchange/malformed-frame",
             schemas.MalformedFrameRequest,
             controller.send_malformed_frame,
         ),
-        _create_route("POST", "repeat-frames", schemas.RepeatRequest, controller.repeat_frames),
-        _create_route("POST", "rate-limit", schemas.RateLimitRequest, controller.start_rate_limit),
-        _create_route("POST", "delist", schemas.SymbolRequest, controller.delist_symbol),
-        _create_route("POST", "outage", schemas.OutageRequest, controller.set_outage),
-        _create_route("POST", "reset", no_body, controller.reset_state),
-        _create_route("GET", "statistics", no_body, controller.get_statistics),
-        _create_route("GET", "subscriptions", no_body, controller.get_subscriptions),
-        _create_route("GET", "sent", no_body, controller.get_sent_orders),
+        create_control_route(
+            "exchange/repeat-frames", schemas.RepeatRequest, controller.repeat_frames
+        ),
+        create_control_route(
+            "exchange/rate-limit", schemas.RateLimitRequest, controller.start_rate_limit
+        ),
+        create_control_route("exchange/delist", schemas.SymbolRequest, controller.delist_symbol),
+        create_control_route("exchange/outage", schemas.OutageRequest, controller.set_outage),
+        create_control_route("exchange/reset", ControlModel, controller.reset_state),
+        create_control_route("exchange/statistics", ControlModel, controller.get_statistics, "GET"),
+        create_control_route(
+            "exchange/subscriptions", ControlModel, controller.get_subscriptions, "GET"
+        ),
+        create_control_route("exchange/sent", ControlModel, controller.get_sent_orders, "GET"),
     ]

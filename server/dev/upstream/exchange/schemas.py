@@ -3,17 +3,13 @@
 from decimal import Decimal
 from typing import Annotated, Literal, Self
 
-from pydantic import BaseModel, ConfigDict, Field, model_validator
-from pydantic.alias_generators import to_camel
+from pydantic import Field, model_validator
 
+from dev.upstream.control import ControlModel
 from dev.upstream.exchange.streams import MAX_REPEATED_FRAME_COUNT
 from tidemark.core.trading import Market, PositionSide, TradeSide
 
 PositiveDecimal = Annotated[Decimal, Field(gt=0)]
-
-
-class ControlModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, extra="forbid")
 
 
 class SymbolRequest(ControlModel):

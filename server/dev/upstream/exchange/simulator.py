@@ -4,6 +4,7 @@ from collections import Counter, deque
 from dataclasses import dataclass, field
 from decimal import ROUND_UP, Decimal
 
+from dev.upstream.control import InvalidRequestError
 from dev.upstream.exchange.candles import apportion_total
 from dev.upstream.exchange.derivatives import Derivatives
 from dev.upstream.exchange.instruments import Instrument, load_instruments
@@ -35,10 +36,6 @@ class Contract:
     is_delisted: bool = False
     trade_counts: Counter[Market] = field(default_factory=Counter)
     last_order_time: int = 0
-
-
-class InvalidRequestError(ValueError):
-    """The symbol is unknown, or the request does not apply to it."""
 
 
 def get_whale_threshold(instrument: Instrument) -> int:
