@@ -1,5 +1,6 @@
 """Fixtures on real PostgreSQL and Redis: a scratch database per process, emptied for each test."""
 
+import asyncio
 import os
 import socket
 from dataclasses import replace
@@ -112,6 +113,22 @@ async def live_events(redis):
         await pubsub.psubscribe(redis.build_key("live", "*"))
         await pubsub.get_message(timeout=5)
         yield LiveEventReader(redis, pubsub)
+
+
+@pytest.fixture
+async def start_task(runtime):
+    """Return a function that runs a coroutine until the test ends; its failure fails the test."""
+    tasks = []
+
+    def start(coroutine):
+        tasks.append(asyncio.create_task(coroutine))
+        return tasks[-1]
+
+    yield start
+    for task in tasks:
+        task.cancel()
+    results = await asyncio.gather(*tasks, return_exceptions=True)
+    assert [result for result in results if isinstance(result, Exception)] == []
 
 
 @pytest.fixture

@@ -7,12 +7,11 @@ from pathlib import Path
 import httpx
 import pytest
 from aiohttp import web
-from sqlalchemy import select
 
 from dev.upstream.calendar import add_calendar_routes, build_calendar_toml
+from tests.support.market_data import get_items, list_events
 from tidemark.calendar.refresh import refresh_calendar
 from tidemark.core.clock import MINUTE_MS
-from tidemark.events.models import EventRow
 from tidemark.sources.config import SourcesConfig, load_sources
 from tidemark.sources.exchange.types import Candle
 
@@ -59,7 +58,7 @@ class CalendarDriver:
         return response["releaseAt"]
 
     async def list_items(self, path):
-        return (await self._client.get(f"/v1/{path}")).raise_for_status().json()["items"]
+        return await get_items(self._client, path)
 
     async def get_indicator(self, code):
         return next(item for item in await self.list_items("indicators") if item["code"] == code)
@@ -68,8 +67,7 @@ class CalendarDriver:
         return await self.list_items(f"indicators/{code}/releases")
 
     async def list_events(self):
-        async with self._runtime.sessions() as session:
-            return list(await session.scalars(select(EventRow.payload).order_by(EventRow.sequence)))
+        return await list_events(self._runtime)
 
 
 @pytest.fixture(scope="session")

@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from tests.charts.fakes import SYMBOL, FakeExchange, InProcessWorker, track_symbols
@@ -32,22 +30,6 @@ def exchange(clock):
 @pytest.fixture
 async def tracked_symbol(runtime):
     await track_symbols(runtime, [SYMBOL])
-
-
-@pytest.fixture
-async def start_task(runtime):
-    """Return a function that runs a coroutine until the end of the test."""
-    tasks = []
-
-    def start(coroutine):
-        tasks.append(asyncio.create_task(coroutine))
-        return tasks[-1]
-
-    yield start
-    for task in tasks:
-        task.cancel()
-    results = await asyncio.gather(*tasks, return_exceptions=True)
-    assert not [result for result in results if isinstance(result, Exception)]
 
 
 @pytest.fixture

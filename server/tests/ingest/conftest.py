@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from tests.support.tcp_proxy import serve_tcp_proxy
@@ -7,19 +5,9 @@ from tidemark.ingest.writers import Writers
 
 
 @pytest.fixture
-async def start_task(runtime, database_proxy, redis_proxy):
-    """Return a function that runs a coroutine until the test ends; its failure fails the test."""
-    tasks = []
-
-    def start(coroutine):
-        tasks.append(asyncio.create_task(coroutine))
-        return tasks[-1]
-
-    yield start
-    for task in tasks:
-        task.cancel()
-    results = await asyncio.gather(*tasks, return_exceptions=True)
-    assert [result for result in results if isinstance(result, Exception)] == []
+def start_task(database_proxy, redis_proxy, start_task):
+    """The order of the parameters makes the tasks end before the proxies close."""
+    return start_task
 
 
 @pytest.fixture
