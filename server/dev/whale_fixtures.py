@@ -6,7 +6,6 @@ from decimal import ROUND_UP, Decimal
 from aiohttp import web
 from sqlalchemy import delete
 
-from tidemark.core.clock import MINUTE_MS, SECOND_MS
 from tidemark.core.errors import UnknownSymbolError
 from tidemark.core.schemas import ApiModel
 from tidemark.core.trading import Market, TradeSide
@@ -24,7 +23,6 @@ from tidemark.whales.service import publish_whale_trades, store_whale_trades
 
 _FILL_COUNT = 4
 _FIXTURE_NOTIONAL_USD = 2_000_000
-_HISTORY_PERIOD_MS = 5 * MINUTE_MS
 _STARTUP_TIMEOUT_SECONDS = 120
 
 
@@ -70,7 +68,7 @@ async def inject_whale_trade(
 ) -> WhaleTrade:
     """Merge, store and publish the fills of one trade, and return it before it is classified.
 
-    A futures trade is dated about 5 minutes back, and the symbol's open-interest samples around
+    A futures trade is dated 5 minutes back, and the symbol's open-interest samples around
     it are replaced, so let one trade of a symbol get its label before injecting the next.
     """
     async with runtime.sessions() as session:
@@ -79,7 +77,7 @@ async def inject_whale_trade(
     if instrument is None or ticker is None:
         raise UnknownSymbolError(symbol)
     now_ms = runtime.clock.get_time_ms()
-    time = _choose_futures_time(now_ms, open_interest_change_pct) if market == "futures" else now_ms
+    time = now_ms - OPEN_INTEREST_WINDOW_MS if market == "futures" else now_ms
 
     merged_trades: list[MergedTrade] = []
     merger = FillMerger(merged_trades.append)
@@ -97,14 +95,6 @@ async def inject_whale_trade(
     trade = build_whale_trade(merged_trades[-1], instrument.price_precision)
     await publish_whale_trades(runtime, await store_whale_trades(runtime, [trade]))
     return trade
-
-
-def _choose_futures_time(now_ms: int, open_interest_change_pct: float | None) -> int:
-    time = now_ms - OPEN_INTEREST_WINDOW_MS
-    # The history backfill may add a sample at each 5-minute mark, which must not be in tolerance.
-    margin_ms = OPEN_INTEREST_TOLERANCE_MS + SECOND_MS
-    is_near_mark = (time + margin_ms) % _HISTORY_PERIOD_MS <= 2 * margin_ms
-    return time - 2 * margin_ms if is_near_mark and open_interest_change_pct is None else time
 
 
 async def _has_open_interest(runtime: Runtime, symbol: str) -> bool:
