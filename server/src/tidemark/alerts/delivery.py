@@ -105,7 +105,7 @@ class _DeliveryRun:
         return attempts
 
     async def _request_next_run(self) -> None:
-        """Bring in an idle worker, or else continue the backlog after this run's deadline."""
+        """Enqueue a run for an idle worker, or for the backlog after this run's deadline."""
         if not self._has_requested_next_run:
             self._has_requested_next_run = True
             await self._runtime.task_queue.enqueue(DELIVER_TASK_NAME)

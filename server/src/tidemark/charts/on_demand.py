@@ -1,7 +1,7 @@
-"""Asks the workers for exchange data that a client waits for.
+"""Enqueues fetches of the exchange data that a client waits for.
 
 A request holds a slot in Redis until its task ends. Equal requests share a slot and the slots are
-few, which bounds the worker queue whatever the clients ask for.
+few, which bounds the worker queue whatever the clients request.
 """
 
 import asyncio

@@ -100,7 +100,7 @@ class ChartService:
             return ChartSnapshot(
                 candles, query.page_size, precision, series.builder, has_levels=True
             )
-        # While the exchange is unreachable, a chart that ends early is better than none.
+        # While the exchange is unreachable, serve the series that ends at the last stored candle.
         if not is_streamed and (series := await self._read_last_stored(instrument, query)):
             return ChartSnapshot(
                 series.closed_candles, query.page_size, precision, builder=None, has_levels=True

@@ -28,14 +28,19 @@ _ON_DEMAND_TIMEOUT_SECONDS = SLOT_TTL_SECONDS - 5
 
 
 async def fetch_candles(
-    runtime: WorkerRuntime, slot: str, symbol: str, interval_name: str, page_size: int, end: int
+    runtime: WorkerRuntime,
+    slot: str,
+    symbol: str,
+    interval_name: str,
+    page_size: int,
+    end_time: int,
 ) -> None:
     async def fill_series() -> bool:
         async with runtime.sessions() as session:
             instrument = await markets.get_instrument(session, symbol)
         if instrument is None or (exchange := runtime.exchange) is None:
             return False
-        query = SeriesQuery(symbol, Interval[interval_name], page_size, end)
+        query = SeriesQuery(symbol, Interval[interval_name], page_size, end_time)
         incomplete_spans = await fetch_in_batches(
             query.list_spans(instrument.listed_at),
             lambda span: fill_span(runtime, exchange, symbol, span, RequestPriority.ON_DEMAND),

@@ -12,7 +12,7 @@ _LOCK_NAME = "ingest"
 _CHECK_TIMEOUT_SECONDS = 8
 # PostgreSQL ends the session of a holder that is frozen or cut off, which frees the lock.
 _IDLE_SESSION_TIMEOUT = "10s"
-# After an outage, the process that kept streaming gets the lock back before a standby asks.
+# After an outage, the process that kept streaming reacquires the lock before a standby retries.
 _STANDBY_CHECKS_SKIPPED_AFTER_ERROR = 5
 
 logger = structlog.get_logger(__name__)

@@ -115,14 +115,14 @@ class CalendarSources(ConfigModel):
         for code, indicator in self.indicators.items():
             for key in ("schedule", "fallback_schedule", "series", "statement"):
                 if reference := getattr(indicator, key):
-                    problem = self._find_problem(reference, key.removeprefix("fallback_"))
-                    if problem:
-                        raise ValueError(f"indicators.{code}.{key}: {problem}")
+                    message = self._find_reference_error(reference, key.removeprefix("fallback_"))
+                    if message:
+                        raise ValueError(f"indicators.{code}.{key}: {message}")
             if indicator.statement and code != "fomc":
                 raise ValueError(f"indicators.{code}.statement: only fomc has a statement")
         return self
 
-    def _find_problem(self, reference: EndpointReference, endpoint_name: str) -> str | None:
+    def _find_reference_error(self, reference: EndpointReference, endpoint_name: str) -> str | None:
         table_name = f"calendar.providers.{reference.provider}.{endpoint_name}"
         endpoint = getattr(self.providers.get(reference.provider), endpoint_name, None)
         if endpoint is None:

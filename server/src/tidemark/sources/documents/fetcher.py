@@ -76,11 +76,13 @@ class DocumentFetcher:
         cached_json = await self._redis.client.get(cache_key)
         cached = _CacheEntry.model_validate_json(cached_json) if cached_json else None
         secret_names = [name for name, value in headers.items() if _VARIABLE_PATTERN.search(value)]
-        request_headers = {name: self._expand(value) for name, value in headers.items()}
+        request_headers = {name: self._expand_variables(value) for name, value in headers.items()}
         if cached:
             request_headers |= cached.conditional_headers
 
-        response, body = await self._download(self._expand(url), request_headers, secret_names)
+        response, body = await self._download_body(
+            self._expand_variables(url), request_headers, secret_names
+        )
         if response.status_code == HTTPStatus.NOT_MODIFIED and cached:
             return cached.document
         if not response.is_success:
@@ -89,19 +91,19 @@ class DocumentFetcher:
             raise HttpStatusError(response.status_code, retry_after_ms)
 
         document = Document(body, response.headers.get("content-type", ""))
-        await self._store(cache_key, document, response.headers)
+        await self._cache_document(cache_key, document, response.headers)
         return document
 
     async def close(self) -> None:
         await self._client.aclose()
 
-    def _expand(self, text: str) -> str:
+    def _expand_variables(self, text: str) -> str:
         for name in _VARIABLE_PATTERN.findall(text):
             if not self._environment.get(name):
                 raise SourceError(f"environment variable {name} is not set")
         return _VARIABLE_PATTERN.sub(lambda match: self._environment[match[1]], text)
 
-    async def _download(
+    async def _download_body(
         self, url: str, headers: dict[str, str], secret_names: list[str]
     ) -> tuple[httpx.Response, bytes]:
         body = bytearray()
@@ -122,7 +124,9 @@ class DocumentFetcher:
             raise SourceError(f"request failed with {type(error).__name__}") from None
         return response, bytes(body)
 
-    async def _store(self, cache_key: str, document: Document, headers: httpx.Headers) -> None:
+    async def _cache_document(
+        self, cache_key: str, document: Document, headers: httpx.Headers
+    ) -> None:
         conditional_headers = {
             request_header: headers[response_header]
             for response_header, request_header in _CONDITIONAL_HEADERS.items()
