@@ -58,7 +58,7 @@ def classify_fcm_response(response: httpx.Response, now_ms: int) -> PushResult:
     if response.status_code == HTTPStatus.OK:
         return PushResult(PushOutcome.SENT)
     error = parse_json_object(response).get("error", {})
-    # Only the FcmError detail distinguishes an unregistered token from a wrong project: both are 404.
+    # An unregistered token and a wrong project both give 404, and differ in the FcmError detail.
     reason = next(
         (detail["errorCode"] for detail in error.get("details", []) if "errorCode" in detail),
         error.get("status", f"HTTP {response.status_code}"),
