@@ -2,7 +2,8 @@
 
 from collections.abc import Awaitable, Callable, Mapping
 from dataclasses import dataclass
-from typing import Annotated
+from functools import lru_cache
+from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
@@ -17,8 +18,10 @@ from tidemark.sources.config import SourcesConfig
 from tidemark.sources.documents.fetcher import DocumentFetcher
 from tidemark.sources.exchange.types import ExchangeClient
 
+StateT = TypeVar("StateT")
 
-# Compared by identity, so that a feature can key a per-process cache by its runtime.
+
+# Compared by identity, so that it can be the key of `cache_per_runtime`.
 @dataclass(frozen=True, eq=False)
 class Runtime:
     """What every process has."""
@@ -56,6 +59,11 @@ class TaskDefinition:
     queue: QueueName = QueueName.DEFAULT
     interval_seconds: float | None = None
     timeout_seconds: float = 120
+
+
+def cache_per_runtime(create: Callable[[Runtime], StateT]) -> Callable[[Runtime], StateT]:
+    """Decorate the factory of a feature's per-process state. Only tests have several runtimes."""
+    return lru_cache(maxsize=4)(create)
 
 
 async def get_runtime(request: Request) -> Runtime:

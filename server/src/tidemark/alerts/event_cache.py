@@ -1,12 +1,9 @@
 """The `EventReader` of each process."""
 
-from weakref import WeakKeyDictionary
-
 from tidemark.events.reader import EventReader
-from tidemark.runtime import Runtime
-
-_READERS: WeakKeyDictionary[Runtime, EventReader] = WeakKeyDictionary()
+from tidemark.runtime import Runtime, cache_per_runtime
 
 
-def get_event_reader(runtime: Runtime) -> EventReader:
-    return _READERS.setdefault(runtime, EventReader())
+@cache_per_runtime
+def get_event_reader(_: Runtime) -> EventReader:
+    return EventReader()

@@ -2,7 +2,6 @@
 
 import asyncio
 from collections import deque
-from weakref import WeakKeyDictionary
 
 from tidemark.alerts.event_cache import get_event_reader
 from tidemark.alerts.rendering import render_alert
@@ -10,9 +9,12 @@ from tidemark.alerts.schemas import AlertMatches, AlertMatchRequest
 from tidemark.alerts.selection import SelectedAlert, select_alerts
 from tidemark.events.log import EVENT_RETENTION_MS, get_sealed_until
 from tidemark.events.reader import SEGMENT_MS, find_event_index, get_segment_start
-from tidemark.runtime import Runtime
+from tidemark.runtime import Runtime, cache_per_runtime
 
-_SELECTION_LOCKS: WeakKeyDictionary[Runtime, asyncio.Lock] = WeakKeyDictionary()
+
+@cache_per_runtime
+def _get_selection_lock(_: Runtime) -> asyncio.Lock:
+    return asyncio.Lock()
 
 
 async def find_alert_matches(runtime: Runtime, request: AlertMatchRequest) -> AlertMatches:
@@ -32,7 +34,7 @@ async def find_alert_matches(runtime: Runtime, request: AlertMatchRequest) -> Al
     total_count = 0
     for events in segments:
         # However many callers there are, one segment runs per iteration of the event loop.
-        async with _SELECTION_LOCKS.setdefault(runtime, asyncio.Lock()):
+        async with _get_selection_lock(runtime):
             effective_events = events[find_event_index(events, effective_at) :]
             alerts = select_alerts(effective_events, request.settings, now, since)
             await asyncio.sleep(0)

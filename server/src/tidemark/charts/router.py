@@ -1,4 +1,3 @@
-from functools import lru_cache
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
@@ -9,12 +8,12 @@ from tidemark.charts.series import DEFAULT_PAGE_SIZE
 from tidemark.charts.service import ChartService
 from tidemark.core.intervals import Interval
 from tidemark.core.schemas import EpochMs, Symbol
-from tidemark.runtime import Runtime, RuntimeDependency
+from tidemark.runtime import Runtime, RuntimeDependency, cache_per_runtime
 
 router = APIRouter(tags=["charts"], route_class=CachedRoute)
 
 
-@lru_cache(maxsize=4)
+@cache_per_runtime
 def _get_service(runtime: Runtime) -> ChartService:
     return ChartService(runtime)
 
