@@ -9,7 +9,7 @@ import type { Services } from './src/services/services';
 import { fontAssets } from './src/styles/fonts';
 
 /** Mounted once the stored data is loaded. If the fonts fail to load, the system font is used. */
-function AppContent() {
+function AppContent({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -17,16 +17,20 @@ function AppContent() {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return isReady ? <NavigationRoot /> : null;
+  if (!isReady) return null;
+  // The boundary is below the effect, which a failed first render would otherwise skip.
+  // Cached data that caused a render error would cause it again, so a reset discards it.
+  return (
+    <ErrorBoundary onReset={() => services.queryPersister.clear()}>
+      <NavigationRoot />
+    </ErrorBoundary>
+  );
 }
 
 export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services}>
-      {/* Cached data that caused a render error would cause it again, so a reset discards it. */}
-      <ErrorBoundary onReset={() => services.queryPersister.clear()}>
-        <AppContent />
-      </ErrorBoundary>
+      <AppContent services={services} />
     </AppProviders>
   );
 }
