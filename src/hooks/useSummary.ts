@@ -18,7 +18,11 @@ export function useSummary(): { query: UseQueryResult<MarketSummary>; refusal: E
   const { refusal } = useLiveSubscription(
     { topic: 'summary' },
     {
-      summary: (summary) => queryClient.setQueryData(SUMMARY_KEY, summary),
+      summary(summary) {
+        // A response in flight can be older than the event.
+        void queryClient.cancelQueries({ queryKey: SUMMARY_KEY });
+        queryClient.setQueryData(SUMMARY_KEY, summary);
+      },
       onResume: () => void query.refetch(),
     },
   );
