@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildSummary, createHomeApi } from '../../test/fixtures/home';
+import { createErrorResponse, type RecordedRequest } from '../../test/fakes/FakeApi';
+import {
+  buildNewsItem,
+  buildSummary,
+  createHomeApi,
+  createNewsHandler,
+} from '../../test/fixtures/home';
 import { renderApp } from '../../test/renderApp';
 
 test('a response that was in flight does not replace a newer summary event', async () => {
@@ -14,4 +20,21 @@ test('a response that was in flight does not replace a newer summary event', asy
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
   expect(screen.getByText('₩1,502')).toBeOnTheScreen();
+});
+
+test('after a failed refresh, the retry below the news fetches the newest page', async () => {
+  const stories = [1, 2, 3, 4].map((number) => buildNewsItem(number));
+  const getPage = createNewsHandler(stories, 2);
+  const api = createHomeApi().on('GET', '/v1/news', (request: RecordedRequest) =>
+    request.query.cursor ? createErrorResponse(400) : getPage(request),
+  );
+  const { services, user } = await renderApp({ api });
+  await screen.findByText('Couldn’t load older news.');
+  api.fail('GET', '/v1/news', 400);
+  await act(() => services.queryClient.invalidateQueries({ queryKey: ['news'] }));
+  api.on('GET', '/v1/news', createNewsHandler([buildNewsItem(0), ...stories], 2));
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Story 0')).toBeOnTheScreen();
 });

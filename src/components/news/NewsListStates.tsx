@@ -9,9 +9,8 @@ import { spacing } from '../../styles/tokens';
 import { Divider } from '../ui/divider/Divider';
 import { EmptyState } from '../ui/empty-state/EmptyState';
 import { ErrorState } from '../ui/error-state/ErrorState';
-import { InlineError } from '../ui/inline-error/InlineError';
+import { PagingFooter } from '../ui/paging-footer/PagingFooter';
 import { Skeleton, SkeletonGroup } from '../ui/skeleton/Skeleton';
-import { Text } from '../ui/text/Text';
 import type { NewsFeed } from './useNewsFeed';
 
 function NewsSkeleton({ rowCount }: { rowCount: number }) {
@@ -70,37 +69,22 @@ export function NewsPlaceholder({ feed }: { feed: NewsFeed }) {
   );
 }
 
-/** The state of paging, below the last row. */
 export function NewsFooter({ feed: { entries, filter, query } }: { feed: NewsFeed }) {
   const { t } = useTranslation('home', { keyPrefix: 'news' });
   if (entries.length === 0) return null;
-
-  function renderStatus() {
-    if (!query.hasNextPage) {
-      return (
-        <Text variant="caption" color="textMuted" align="center" style={styles.status}>
-          {t('end')}
-        </Text>
-      );
-    }
-    if (!query.isError || query.isFetching) return <NewsSkeleton rowCount={1} />;
-    return (
-      <View style={styles.status}>
-        <InlineError message={t('loadMoreFailed')} onRetry={query.fetchNextPage} />
-      </View>
-    );
-  }
+  if (filter.isSavedOnly) return <Divider />;
 
   return (
-    <>
-      <Divider />
-      {!filter.isSavedOnly && renderStatus()}
-    </>
+    <PagingFooter
+      query={query}
+      skeleton={<NewsSkeleton rowCount={1} />}
+      endMessage={t('end')}
+      errorMessage={t('loadMoreFailed')}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   skeletonRow: { gap: spacing.xs, padding: spacing.md },
   placeholder: { flexGrow: 0 },
-  status: { padding: spacing.md },
 });
