@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { useServices } from '../context/ServicesContext';
@@ -12,6 +13,7 @@ import {
   type CandleSeries,
 } from '../services/charts/candleSeries';
 import { fetchChart } from '../services/charts/fetchChart';
+import { useIsOutdated } from './useIsOutdated';
 import { useLiveSubscription } from './useLiveSubscription';
 import { getSymbolStatsKey } from './useSymbolStats';
 
@@ -31,6 +33,8 @@ export interface LiveChart {
   store: SeriesStore;
   /** False while the store has only cached candles, and after a failed refetch. */
   isCurrent: boolean;
+  /** While offline or after a failed refetch, the time of the last response or tick. */
+  updatedAt: number;
   refusal: ErrorBody | null;
 }
 
@@ -49,9 +53,12 @@ export function useChart(symbol: string, interval: Interval): LiveChart {
   const queryClient = useQueryClient();
   const queryKey = useMemo(() => ['chart', symbol, interval], [interval, symbol]);
 
-  const store = useMemo(() => {
+  const { store, tickTimeStore } = useMemo(() => {
     const cachedPage = queryClient.getQueryData<Chart>(queryKey);
-    return createStore(() => (cachedPage ? mergePage(null, cachedPage) : null));
+    return {
+      store: createStore(() => (cachedPage ? mergePage(null, cachedPage) : null)),
+      tickTimeStore: createStore(() => 0),
+    };
   }, [queryClient, queryKey]);
 
   const query = useQuery({
@@ -95,12 +102,23 @@ export function useChart(symbol: string, interval: Interval): LiveChart {
     const candle = parseCandle(update, update.overlays);
     const { series, shouldRefetch } = applyCandleUpdate(current, candle, interval);
     store.setState(series, true);
+    if (series !== current) tickTimeStore.setState(Date.now());
     if (shouldRefetch) scheduleRefetch();
   }
 
   const { refusal } = useLiveSubscription({ symbol, interval }, { candle: handleCandle });
 
-  return { query, store, isCurrent: query.isSuccess && query.isFetchedAfterMount, refusal };
+  // Selecting a constant while the chart is live keeps a tick from re-rendering the caller.
+  const isOutdated = useIsOutdated(query);
+  const tickTime = useStore(tickTimeStore, (time) => (isOutdated ? time : 0));
+
+  return {
+    query,
+    store,
+    isCurrent: query.isSuccess && query.isFetchedAfterMount,
+    updatedAt: Math.max(query.dataUpdatedAt, tickTime),
+    refusal,
+  };
 }
 
 function createSnapshotReader(store: SeriesStore): () => CandleSeries | null {

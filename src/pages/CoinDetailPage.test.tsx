@@ -27,6 +27,7 @@ import { buildSourceList, buildSourceStatus } from '../../test/fixtures/sources'
 import { buildWhaleTrade } from '../../test/fixtures/whales';
 import { renderApp } from '../../test/renderApp';
 import { updatePreferences } from '../hooks/usePreferences';
+import { formatTime } from '../utils/formatTime';
 
 const PATH = '/markets/BTCUSDT';
 const HIDDEN = { includeHiddenElements: true };
@@ -349,6 +350,17 @@ describe('states', () => {
 
     expect(screen.getByText(/^Showing saved data as of/)).toBeOnTheScreen();
     expect(getChartText('last-price')).toBe('100,000.0');
+  });
+
+  test('going offline shows the time of the last tick, not of the last response', async () => {
+    const { socket } = await openCoinDetail();
+    const tickTime = getOpenTime(0) + 20 * 60_000;
+    jest.setSystemTime(tickTime);
+    socket.emitFromServer('candle', buildCandle(0));
+
+    setOnline(false);
+
+    expect(screen.getByText(`Showing saved data as of ${formatTime(tickTime)}`)).toBeOnTheScreen();
   });
 
   test('the saved copy of a chart is under 35 kB', async () => {

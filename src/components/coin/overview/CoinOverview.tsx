@@ -79,7 +79,7 @@ export const CoinOverview = memo(function CoinOverview(props: CoinOverviewProps)
       <RefusalBanner refusal={chart.refusal ?? tickerRefusal} style={styles.banner} />
       <DataStatusBanner
         query={{
-          dataUpdatedAt: chart.query.dataUpdatedAt,
+          dataUpdatedAt: chart.updatedAt,
           isError: chart.query.isError,
           refetch: refetchPage,
         }}
