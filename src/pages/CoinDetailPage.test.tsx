@@ -312,6 +312,15 @@ describe('states', () => {
     expect(await screen.findByText('OLD isn’t tracked')).toBeOnTheScreen();
   });
 
+  test('a symbol that only the saved ticker list lacks is not reported as untracked', async () => {
+    (await openCoinDetail()).unmount();
+
+    await renderApp({ path: '/markets/NEWUSDT', api: createCoinApi().stall('GET', '/v1/tickers') });
+
+    expect(screen.queryByText('NEW isn’t tracked')).toBeNull();
+    expect(await screen.findByTestId('chart')).toBeOnTheScreen();
+  });
+
   test('a dropped socket shows the badge and keeps the chart, without its countdown', async () => {
     const { socket } = await openCoinDetail();
     expect(screen.getByTestId('chart-countdown', HIDDEN)).toBeOnTheScreen();

@@ -32,7 +32,10 @@ export function CoinDetailPage({ navigation, route }: PageProps<'CoinDetail'>) {
     },
     [language, symbol],
   );
-  const instrument = useTickers(selectInstrument).data;
+  const tickersQuery = useTickers(selectInstrument);
+  const instrument = tickersQuery.data;
+  // The tracked coins change hourly, so a cached list can lack the coin of a notification.
+  const isUntracked = instrument === null && tickersQuery.isSuccess && !tickersQuery.isFetching;
 
   // From iOS 26 on, a swipe anywhere goes back by default, which would take over the chart's pan.
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
@@ -45,7 +48,7 @@ export function CoinDetailPage({ navigation, route }: PageProps<'CoinDetail'>) {
         isScrolled={scrolledSymbol === symbol}
         onBack={navigation.goBack}
       />
-      {instrument === null ? (
+      {isUntracked ? (
         <EmptyState
           icon={SearchX}
           title={t('untracked.title', { coin: getBaseAsset(symbol) })}
