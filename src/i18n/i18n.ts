@@ -32,7 +32,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-usePreferences.subscribe(() => {
+/** Switches the displayed language if the preference or the device's language has changed. */
+export function syncLanguage(): void {
   const language = getLanguage();
   if (language !== i18n.language) void i18n.changeLanguage(language);
-});
+}
+
+usePreferences.subscribe(syncLanguage);

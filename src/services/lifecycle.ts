@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { syncLanguage } from '../i18n/i18n';
 import type { Services } from './services';
 
 /** Ties the services to the app's state and the network. Returns the function that stops them. */
@@ -26,7 +27,9 @@ export function startServices({
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     // iOS reports `inactive` while the app is still visible, such as behind a permission prompt.
     focusManager.setFocused(appState !== 'background');
-    if (appState !== 'active') queryPersister.flush();
+    // Android keeps the app running when the user changes its language in the system settings.
+    if (appState === 'active') syncLanguage();
+    else queryPersister.flush();
     updateConnection();
   });
   updateConnection();
