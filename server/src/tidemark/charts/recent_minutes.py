@@ -1,6 +1,7 @@
 """Each symbol's last 1-minute candles in Redis: written by ingest, read by the API processes."""
 
 from collections.abc import Collection, Mapping
+from functools import lru_cache
 
 import msgspec
 
@@ -10,7 +11,9 @@ from tidemark.sources.exchange.types import Candle
 RECENT_MINUTE_COUNT = 3
 
 _TTL_SECONDS = 60 * RECENT_MINUTE_COUNT
-_decode_candles = msgspec.json.Decoder(list[Candle]).decode
+_split_array = msgspec.json.Decoder(list[msgspec.Raw]).decode
+# Between two reads, at most the live candle of a symbol changes.
+_decode_candle = lru_cache(maxsize=4_096)(msgspec.json.Decoder(Candle).decode)
 
 
 def _build_key(redis: NamespacedRedis, symbol: str) -> str:
@@ -32,6 +35,6 @@ async def read_recent_minutes(
     """Return each symbol's candles, oldest first. The list is empty while nothing is streamed."""
     values = await redis.client.mget([_build_key(redis, symbol) for symbol in symbols])
     return {
-        symbol: _decode_candles(value) if value else []
+        symbol: [_decode_candle(bytes(item)) for item in _split_array(value or b"[]")]
         for symbol, value in zip(symbols, values, strict=True)
     }
