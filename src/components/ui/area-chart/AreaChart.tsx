@@ -72,6 +72,8 @@ export const AreaChart = memo(function AreaChart({
               height={height}
               maxValue={height}
               initialSpacing={getX(0)}
+              // The library closes the fill from this value and ignores each point's own spacing.
+              spacing={(getX(values.length - 1) - getX(0)) / (values.length - 1)}
               color={colors[color]}
               thickness={1.5}
               startFillColor={colors[color]}
