@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
-import { useServices } from '../context/ServicesContext';
-import { getResponseData } from '../services/api/client';
 import type { Liquidation, WhaleTrade } from '../services/api/types';
-import { useAlertConditions } from './useAlertConditions';
-import { useLiveFeed, type LiveFeed } from './useLiveFeed';
+import { useLiquidations } from './useLiquidations';
+import type { LiveFeed } from './useLiveFeed';
+import { useWhaleTrades } from './useWhaleTrades';
 
 const PAGE_SIZE = 200;
 const MAX_PAGE_COUNT = 5;
@@ -35,34 +34,8 @@ function useFeedBackfill({ items, query }: LiveFeed<{ time: number }>, since: nu
 
 /** The whale trades and large liquidations of `symbol` from `since` on, kept current. */
 export function useChartEvents(symbol: string, since: number): ChartEvents {
-  const { api } = useServices();
-  const conditions = useAlertConditions().data;
-  const tier = conditions?.majorSymbols.includes(symbol) ? 'major' : 'other';
-  const thresholdUsd = conditions?.whaleNotionalUsd[tier] ?? Infinity;
-  const query = { symbol, limit: PAGE_SIZE };
-
-  const trades = useLiveFeed({
-    queryKey: ['chart-events', 'whale-trades', symbol],
-    eventName: 'whale',
-    fetchPage: (cursor, signal) =>
-      getResponseData(
-        api.GET('/v1/whale-trades', { params: { query: { ...query, cursor } }, signal }),
-      ),
-    matchesFilter: (trade) => trade.symbol === symbol,
-  });
-  const liquidations = useLiveFeed({
-    queryKey: ['chart-events', 'liquidations', symbol],
-    eventName: 'liquidation',
-    fetchPage: (cursor, signal) =>
-      getResponseData(
-        api.GET('/v1/liquidations', {
-          params: { query: { ...query, cursor, isLarge: true } },
-          signal,
-        }),
-      ),
-    matchesFilter: (liquidation) =>
-      liquidation.symbol === symbol && liquidation.notionalUsd >= thresholdUsd,
-  });
+  const trades = useWhaleTrades({ symbol, limit: PAGE_SIZE });
+  const liquidations = useLiquidations({ symbol, isLarge: true, limit: PAGE_SIZE });
   const tradesSince = useFeedBackfill(trades, since);
   const liquidationsSince = useFeedBackfill(liquidations, since);
 

@@ -9,6 +9,8 @@ interface LiquidationFilter {
   symbol?: string;
   /** Keeps only liquidations that reach the whale threshold of their symbol. */
   isLarge?: boolean;
+  /** The page size; by default the server's. */
+  limit?: number;
 }
 
 function reachesWhaleThreshold(
@@ -22,17 +24,18 @@ export function useLiquidations({
   side,
   symbol,
   isLarge = false,
+  limit,
 }: LiquidationFilter): LiveFeed<Liquidation> {
   const { api } = useServices();
   const conditions = useAlertConditions().data;
 
   return useLiveFeed({
-    queryKey: ['liquidations', { side, symbol, isLarge }],
+    queryKey: ['liquidations', { side, symbol, isLarge, limit }],
     eventName: 'liquidation',
     fetchPage: (cursor, signal) =>
       getResponseData(
         api.GET('/v1/liquidations', {
-          params: { query: { side, symbol, cursor, isLarge: isLarge || undefined } },
+          params: { query: { side, symbol, limit, cursor, isLarge: isLarge || undefined } },
           signal,
         }),
       ),
