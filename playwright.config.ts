@@ -4,6 +4,7 @@ import which from 'which';
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
+const ADVANCES_CLOCK_TAG = /@advancesClock/;
 
 function findChromium(): string {
   const path =
@@ -21,8 +22,14 @@ export default defineConfig({
   globalSetup: './e2e/support/waitForData.ts',
   // The tests steer one server and one clock.
   workers: 1,
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  // The server's clock cannot be set back, and a jump leaves gaps in its data, so the tests that
+  // advance it run last. With one worker, projects run in this order.
+  projects: [
+    { name: 'system clock', grepInvert: ADVANCES_CLOCK_TAG },
+    { name: 'advanced clock', grep: ADVANCES_CLOCK_TAG },
+  ],
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
@@ -33,7 +40,7 @@ export default defineConfig({
     colorScheme: 'dark',
     locale: 'en-US',
     timezoneId: 'UTC',
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
   },

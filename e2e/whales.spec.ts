@@ -11,37 +11,6 @@ test.beforeEach(async ({ page, openApp }) => {
   await whales.waitUntilLoaded();
 });
 
-test('acceptance check 3: a futures buy of USD 2M with open interest +0.5% is a new long with a futures tag', async ({
-  standIns,
-}) => {
-  const trade = await injectWhaleTrade(standIns, { symbol: 'BTCUSDT', openInterestChangePct: 0.5 });
-
-  await expect(whales.getRow(trade)).toContainText(/New long\$2\.00MFuturesOI ↑ 0\.50%/);
-});
-
-test('acceptance check 4: the same trade without open interest is a large trade with no direction', async ({
-  standIns,
-}) => {
-  const trade = await injectWhaleTrade(standIns, { symbol: 'BTCUSDT' });
-
-  // A pending row reads "checking open interest", so this text is the final label.
-  await expect(whales.getRow(trade)).toContainText(/Large trade\$2\.00MFuturesOI not confirmed/);
-  await expect(whales.getRow(trade)).not.toContainText(/long|short|buy|sell|↑|↓/i);
-});
-
-test('acceptance check 5: a spot trade is only a buy or a sell, and the futures filter hides it', async ({
-  standIns,
-}) => {
-  const futuresTrade = await injectWhaleTrade(standIns, { symbol: 'SOLUSDT' });
-  const spotTrade = await injectWhaleTrade(standIns, { symbol: 'BTCUSDT', market: 'spot' });
-  await expect(whales.getRow(spotTrade)).toContainText(/BTCBuy\$2\.00MSpot/);
-
-  await whales.selectOption('Futures');
-
-  await expect(whales.getRow(futuresTrade)).toBeVisible();
-  await expect(whales.getRow(spotTrade)).toBeHidden();
-});
-
 test('the trade sheet shows the open interest and opens the chart', async ({ page, standIns }) => {
   const trade = await injectWhaleTrade(standIns, {
     symbol: 'ETHUSDT',

@@ -1,5 +1,6 @@
 import type { APIRequestContext } from '@playwright/test';
 
+import type { Alert } from '../../src/services/api/types';
 import { CONTROL_URL } from './addresses';
 
 /** Steers the stand-in server. Paths are relative to `/control/`; see `server/dev/upstream/`. */
@@ -21,6 +22,12 @@ export class StandIns {
     });
     const text = await response.text();
     return (text ? JSON.parse(text) : undefined) as Body;
+  }
+
+  /** Lists the pushes that the server sent to `token`, oldest first. */
+  async listPushes(token: string): Promise<Alert[]> {
+    const { items } = await this.get<{ items: { alert: Alert }[] }>(`push/messages?token=${token}`);
+    return items.map(({ alert }) => alert);
   }
 
   async getServerTime(): Promise<number> {

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { API_URL } from './addresses';
+import { ServerApi } from './ServerApi';
 import { StandIns } from './StandIns';
 import { Touchscreen } from './Touchscreen';
 
@@ -9,16 +10,19 @@ const BROWSER_NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection 
 const MAX_CLOCK_SKEW_MS = 5_000;
 
 interface Fixtures {
+  serverApi: ServerApi;
   standIns: StandIns;
   touchscreen: Touchscreen;
   /** Opens the app at a deep link, connected to the test stack. */
   openApp: (path?: string) => Promise<void>;
-  /** Moves the server's clock and the page's forward. Later tests start at the later time. */
+  /** Moves the server's clock and the page's forward. Tag the test `@advancesClock`. */
   advanceClock: (durationMs: number) => Promise<void>;
   consoleProblems: string[];
 }
 
 export const test = base.extend<Fixtures>({
+  serverApi: async ({ request }, provide) => provide(new ServerApi(request)),
+
   standIns: async ({ request }, provide) => provide(new StandIns(request)),
 
   touchscreen: async ({ page }, provide) => provide(await Touchscreen.attach(page)),
