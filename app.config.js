@@ -26,6 +26,14 @@ module.exports = {
   ios: {
     bundleIdentifier: applicationId,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Cleartext is allowed only for news links in the in-app browser and for a development server.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsArbitraryLoadsInWebContent: true,
+        NSAllowsLocalNetworking: true,
+      },
+    },
   },
   android: {
     package: applicationId,
@@ -38,6 +46,7 @@ module.exports = {
       backgroundColor: DARK_BACKGROUND,
     },
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
