@@ -32,9 +32,9 @@ function parseDecimal(value: NumericValue): Decimal | null {
 export function formatNumber(value: NumericValue, decimalPlaces?: number): string {
   const decimal = parseDecimal(value);
   if (decimal === null) return MISSING_VALUE;
-  const places = decimalPlaces ?? decimal.decimalPlaces();
+  const decimalCount = decimalPlaces ?? decimal.decimalPlaces();
   // Rounding first drops the sign of a negative value that rounds to zero.
-  const text = decimal.toDecimalPlaces(places).toFixed(places);
+  const text = decimal.toDecimalPlaces(decimalCount).toFixed(decimalCount);
   return text.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 

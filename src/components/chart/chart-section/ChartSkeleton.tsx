@@ -12,8 +12,8 @@ export function ChartSkeleton({ height }: { height: number }) {
       <Skeleton width="86%" height={10} />
       <Skeleton width="64%" height={10} />
       <View style={styles.bars}>
-        {BAR_HEIGHTS.map((percent, position) => (
-          <Skeleton key={position} width="4%" height={(height * percent) / 100} />
+        {BAR_HEIGHTS.map((percent, index) => (
+          <Skeleton key={index} width="4%" height={(height * percent) / 100} />
         ))}
       </View>
     </SkeletonGroup>

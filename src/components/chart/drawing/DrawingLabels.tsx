@@ -19,18 +19,18 @@ interface LabelProps<Name extends string> {
 function DrawingLabel<Name extends string>({
   drawing,
   group,
-  position,
+  labelIndex,
   color,
   padding = 2,
   style,
-}: LabelProps<Name> & { position: number }) {
+}: LabelProps<Name> & { labelIndex: number }) {
   const { colors } = useTheme();
 
   const textProps = useAnimatedProps(() =>
-    createTextProps(drawing.get().labels[group][position]?.text ?? ''),
+    createTextProps(drawing.get().labels[group][labelIndex]?.text ?? ''),
   );
   const placement = useAnimatedStyle(() => {
-    const label = drawing.get().labels[group][position] ?? { x: 0, y: 0, text: '' };
+    const label = drawing.get().labels[group][labelIndex] ?? { x: 0, y: 0, text: '' };
     const width = measureLabelWidth(label.text) + 2 * padding;
     return {
       width,
@@ -54,8 +54,8 @@ export function DrawingLabels<Name extends string>({
   maxCount = 1,
   ...labelProps
 }: LabelProps<Name> & { maxCount?: number }) {
-  return Array.from({ length: maxCount }, (_, position) => (
-    <DrawingLabel<Name> key={position} position={position} {...labelProps} />
+  return Array.from({ length: maxCount }, (_, labelIndex) => (
+    <DrawingLabel<Name> key={labelIndex} labelIndex={labelIndex} {...labelProps} />
   ));
 }
 

@@ -25,7 +25,7 @@ export function selectAxisLabels(
         Math.abs(label.x - x) < measureLabelWidth(label.text + text) / 2 + MIN_HORIZONTAL_GAP,
     );
 
-  // A blank label keeps its position, so the other views of the pool keep their text.
+  // A blank label keeps its index, so the other views of the pool keep their text.
   return {
     labels: {
       priceAxis: labels.priceAxis.map((label) =>

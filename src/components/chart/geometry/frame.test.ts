@@ -90,8 +90,8 @@ describe('time axis', () => {
       { step, rightIndex: 0 },
     );
     const labels = frame.labels.timeAxis;
-    const gaps = labels.slice(1).map((label, position) => {
-      const previous = labels[position]!;
+    const gaps = labels.slice(1).map((label, index) => {
+      const previous = labels[index]!;
       return label.x - previous.x - measureLabelWidth(label.text + previous.text) / 2;
     });
 

@@ -80,7 +80,7 @@ function buildTimeAxis(
   const labels: Label[] = [];
   let gridPath = '';
   for (const tick of getTimeTicks(candles, { step, plotWidth, intervalMs, locale })) {
-    const x = xs[tick.position]!;
+    const x = xs[tick.visibleIndex]!;
     gridPath += buildVerticalPath(x, 0, priceHeight);
     if (x > measureLabelWidth(tick.text) / 2) {
       labels.push({ x, y, text: tick.text, color: tick.isMajor ? 'textSecondary' : 'textMuted' });

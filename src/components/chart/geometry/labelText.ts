@@ -14,8 +14,8 @@ const FIRST_HANGUL_CODE = 0xac00;
 export function measureLabelWidth(text: string): number {
   'worklet';
   let width = 0;
-  for (let position = 0; position < text.length; position += 1) {
-    width += text.charCodeAt(position) >= FIRST_HANGUL_CODE ? LABEL_FONT_SIZE : CHARACTER_WIDTH;
+  for (let index = 0; index < text.length; index += 1) {
+    width += text.charCodeAt(index) >= FIRST_HANGUL_CODE ? LABEL_FONT_SIZE : CHARACTER_WIDTH;
   }
   return width;
 }

@@ -28,9 +28,9 @@ const SIZE = 2 * RADIUS + 3;
 const CANDLE_DISTANCE = 16;
 const LABEL_GAP = 4;
 
-function isVacant(box: Box, occupied: Box[]): boolean {
+function isDisjoint(box: Box, drawnBoxes: Box[]): boolean {
   'worklet';
-  return occupied.every(
+  return drawnBoxes.every(
     (other) =>
       box.right <= other.left || box.left >= other.right || Math.abs(box.y - other.y) >= SIZE,
   );
@@ -38,7 +38,7 @@ function isVacant(box: Box, occupied: Box[]): boolean {
 
 /**
  * Puts buys below their candle and sells above it: a circle for trades, a diamond for
- * liquidations. Earlier `markers` take precedence where space is short.
+ * liquidations. Earlier `markers` take precedence where they overlap.
  */
 export function buildMarkersFrame(
   markers: PlotMarker[],
@@ -55,10 +55,10 @@ export function buildMarkersFrame(
     sellStems: '',
   };
   const amounts: Label[] = [];
-  const occupied: Box[] = [];
+  const drawnBoxes: Box[] = [];
 
   for (const { index, kind, side, label } of markers) {
-    if (occupied.length === MAX_MARKER_COUNT) break;
+    if (drawnBoxes.length === MAX_MARKER_COUNT) break;
     const candle = candles[index - firstIndex];
     const x = xs[index - firstIndex];
     if (candle === undefined || x === undefined || x < 0 || x > layout.plotWidth) continue;
@@ -70,9 +70,9 @@ export function buildMarkersFrame(
       right: x + SIZE / 2,
       y: candleY + direction * CANDLE_DISTANCE,
     };
-    if (!isVacant(box, occupied)) box.y += direction * SIZE;
+    if (!isDisjoint(box, drawnBoxes)) box.y += direction * SIZE;
     const { y } = box;
-    if (y < RADIUS || y > layout.priceHeight - RADIUS || !isVacant(box, occupied)) continue;
+    if (y < RADIUS || y > layout.priceHeight - RADIUS || !isDisjoint(box, drawnBoxes)) continue;
 
     paths[`${side}Outlines`] +=
       kind === 'trade' ? buildCirclePath(x, y, RADIUS) : buildDiamondPath(x, y, RADIUS + 2);
@@ -82,12 +82,12 @@ export function buildMarkersFrame(
     const width = measureLabelWidth(label) + LABEL_GAP;
     const left = box.right + width <= layout.plotWidth ? box.right : box.left - width;
     const labelBox = { left, right: left + width, y };
-    if (amounts.length < MAX_MARKER_LABEL_COUNT && isVacant(labelBox, occupied)) {
+    if (amounts.length < MAX_MARKER_LABEL_COUNT && isDisjoint(labelBox, drawnBoxes)) {
       amounts.push({ x: left + width / 2, y, text: label, color: side === 'buy' ? 'up' : 'down' });
       box.left = Math.min(box.left, labelBox.left);
       box.right = Math.max(box.right, labelBox.right);
     }
-    occupied.push(box);
+    drawnBoxes.push(box);
   }
   return { paths, labels: { amounts } };
 }

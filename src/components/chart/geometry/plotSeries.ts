@@ -12,12 +12,12 @@ const FIELD_COUNT = 12;
 
 export function createPlotSeries({ history, latest, firstIndex }: CandleSeries): PlotSeries {
   const packedHistory = new Float64Array(history.length * FIELD_COUNT);
-  history.forEach((candle, position) => {
+  history.forEach((candle, historyIndex) => {
     const { openTime, displayTime, open, high, low, close, volume } = candle;
     const { sma20, ema20, ema50, ema200, rsi14 } = candle;
     packedHistory.set(
       [openTime, displayTime, open, high, low, close, volume, sma20, ema20, ema50, ema200, rsi14],
-      position * FIELD_COUNT,
+      historyIndex * FIELD_COUNT,
     );
   });
   return { packedHistory, latest, firstIndex, lastIndex: firstIndex + history.length };

@@ -5,7 +5,7 @@ import { roundToHalf } from './svgPaths';
 import type { ChartOptions } from './types';
 import { getCandleX, getVisibleRange, type Viewport } from './viewport';
 
-/** The visible candles and their place on the screen. */
+/** The visible candles and their coordinates. */
 export interface Projection {
   candles: PlotCandle[];
   /** The centre of each candle. */

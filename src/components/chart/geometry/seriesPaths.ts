@@ -22,9 +22,9 @@ export function buildCandlePaths({ candles, xs, step, scale }: Projection): Dire
   const bodyWidth = getBodyWidth(step);
   let up = '';
   let down = '';
-  for (let position = 0; position < candles.length; position += 1) {
-    const { open, high, low, close } = candles[position]!;
-    const x = xs[position]!;
+  for (let visibleIndex = 0; visibleIndex < candles.length; visibleIndex += 1) {
+    const { open, high, low, close } = candles[visibleIndex]!;
+    const x = xs[visibleIndex]!;
     const highY = roundToHalf(getPriceY(high, scale));
     const wickHeight = Math.max(1, roundToHalf(getPriceY(low, scale)) - highY);
     let path = buildRectanglePath(x - WICK_WIDTH / 2, highY, WICK_WIDTH, wickHeight);
@@ -49,11 +49,16 @@ export function buildVolumePaths(
   const maxVolume = candles.reduce((max, { volume }) => Math.max(max, volume), 0);
   let up = '';
   let down = '';
-  for (let position = 0; position < candles.length; position += 1) {
-    const { open, close, volume } = candles[position]!;
+  for (let visibleIndex = 0; visibleIndex < candles.length; visibleIndex += 1) {
+    const { open, close, volume } = candles[visibleIndex]!;
     if (volume === 0) continue;
     const height = Math.max(1, Math.round((volume / maxVolume) * paneHeight * VOLUME_HEIGHT_RATIO));
-    const path = buildRectanglePath(xs[position]! - barWidth / 2, paneHeight, barWidth, -height);
+    const path = buildRectanglePath(
+      xs[visibleIndex]! - barWidth / 2,
+      paneHeight,
+      barWidth,
+      -height,
+    );
     if (close >= open) up += path;
     else down += path;
   }
@@ -65,10 +70,10 @@ export function buildAveragePath({ candles, xs, scale }: Projection, name: Avera
   'worklet';
   let path = '';
   let command = 'M';
-  for (let position = 0; position < candles.length; position += 1) {
-    const value = candles[position]![name];
+  for (let visibleIndex = 0; visibleIndex < candles.length; visibleIndex += 1) {
+    const value = candles[visibleIndex]![name];
     if (Number.isNaN(value)) continue;
-    path += `${command}${xs[position]} ${roundToTenth(getPriceY(value, scale))}`;
+    path += `${command}${xs[visibleIndex]} ${roundToTenth(getPriceY(value, scale))}`;
     command = 'L';
   }
   return path;

@@ -4,8 +4,8 @@ import { formatLabelClock, formatLabelDate } from './labelText';
 import type { LabelLocale } from './types';
 
 export interface TimeTick {
-  /** The position in the array of candles. */
-  position: number;
+  /** The index among the candles in view. */
+  visibleIndex: number;
   text: string;
   /** True at the start of the next larger unit: a day among hours, or a year among months. */
   isMajor: boolean;
@@ -66,13 +66,13 @@ export function getTimeTicks(
 
   const ticks: TimeTick[] = [];
   let previousPeriod = getPeriodNumber(candles[0]!.displayTime, periodMs);
-  for (let position = 1; position < candles.length; position += 1) {
-    const { displayTime } = candles[position]!;
+  for (let visibleIndex = 1; visibleIndex < candles.length; visibleIndex += 1) {
+    const { displayTime } = candles[visibleIndex]!;
     const period = getPeriodNumber(displayTime, periodMs);
     if (period <= previousPeriod) continue;
     previousPeriod = period;
-    const previousTime = candles[position - 1]!.displayTime;
-    ticks.push({ position, ...describeTick(displayTime, previousTime, periodMs, locale) });
+    const previousTime = candles[visibleIndex - 1]!.displayTime;
+    ticks.push({ visibleIndex, ...describeTick(displayTime, previousTime, periodMs, locale) });
   }
   return ticks;
 }

@@ -22,8 +22,8 @@ export function JumpToLatestButton({ state, layout }: { state: ChartState; layou
 
   useAnimatedReaction(
     () => viewport.get().rightIndex < series.get().lastIndex,
-    (isAway, wasAway) => {
-      if (isAway !== wasAway) scheduleOnRN(setIsVisible, isAway);
+    (isLatestHidden, wasLatestHidden) => {
+      if (isLatestHidden !== wasLatestHidden) scheduleOnRN(setIsVisible, isLatestHidden);
     },
   );
 

@@ -27,7 +27,7 @@ function arePropsEqual(previous: RsiSegmentProps, next: RsiSegmentProps): boolea
     previous.drawnStep === next.drawnStep &&
     previous.layout === next.layout &&
     previous.values.length === next.values.length &&
-    previous.values.every((value, position) => value === next.values[position])
+    previous.values.every((value, index) => value === next.values[index])
   );
 }
 

@@ -43,19 +43,19 @@ export const StatsPanel = memo(function StatsPanel(props: StatsPanelProps) {
   const thirdWidth = (width - 2 * spacing.md - 2 * spacing.xs) / 3;
   const hasThreeColumns = contentWidth + 2 * TILE_PADDING <= thirdWidth;
 
-  function getStaleTime(): number | null {
+  function getAsOfTime(): number | null {
     if (data === undefined) return null;
     const fetchedAt = data.derivStats?.fetchedAt ?? dataUpdatedAt;
     if (dataUpdatedAt - fetchedAt > MAX_DERIVATIVE_AGE_MS) return fetchedAt;
     return isError || !isOnline ? dataUpdatedAt : null;
   }
-  const staleTime = getStaleTime();
+  const asOfTime = getAsOfTime();
 
   return (
     <View>
       <SectionHeader
         title={t('stats.title')}
-        accessory={staleTime !== null && <AsOfLabel time={staleTime} />}
+        accessory={asOfTime !== null && <AsOfLabel time={asOfTime} />}
         trailing={
           <Text variant="caption" color="textMuted">
             {t('stats.interval', { interval: t(`intervals.${interval}`) })}
