@@ -4,8 +4,9 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useServices } from '../context/ServicesContext';
 import { buildAlertSettings, useAlertPreferences } from '../services/alerts/alertPreferences';
 import { getResponseData } from '../services/api/client';
+import { DAY_MS } from '../utils/durations';
 
-const PREVIEW_PERIOD_MS = 24 * 60 * 60 * 1000;
+const PREVIEW_PERIOD_MS = DAY_MS;
 
 /** Counts the alerts that the current preferences select in the last 24 hours. */
 export function useAlertPreview(): UseQueryResult<number> {

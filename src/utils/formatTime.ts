@@ -1,10 +1,9 @@
 import type { Language } from '../i18n/types';
+import { DAY_MS } from './durations';
 import { MISSING_VALUE } from './formatNumber';
 
 /** Epoch milliseconds. All formats use the device's time zone and a 24-hour clock. */
 type Timestamp = number | null | undefined;
-
-const DAY_MS = 86_400_000;
 
 const DATE_FORMATS = {
   monthDay: { month: 'short', day: 'numeric' },

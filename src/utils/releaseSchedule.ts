@@ -1,9 +1,6 @@
 import type { Indicator } from '../services/api/types';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { getCalendarDayOffset } from './formatTime';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 export const IDLE_POLL_INTERVAL_MS = MINUTE_MS;
 export const RELEASE_POLL_INTERVAL_MS = 5_000;

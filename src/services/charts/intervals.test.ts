@@ -1,4 +1,5 @@
-import { DAY_MS, getDisplayTime, HOUR_MS, selectIntervalForAge } from './intervals';
+import { DAY_MS, HOUR_MS } from '../../utils/durations';
+import { getDisplayTime, selectIntervalForAge } from './intervals';
 
 test('an intraday candle displays local time', () => {
   const localNoon = new Date(2026, 9, 21, 12).getTime();

@@ -1,9 +1,10 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 
+import { DAY_MS } from '../../utils/durations';
 import { ApiError } from '../api/ApiError';
 
 const MAX_RETRY_COUNT = 2;
-const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const UNUSED_QUERY_LIFETIME_MS = DAY_MS;
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   const isTransient =

@@ -1,5 +1,5 @@
 // The app's general formatters use decimal.js and Intl, which a worklet cannot call.
-import { DAY_MS } from '../../../services/charts/intervals';
+import { DAY_MS } from '../../../utils/durations';
 import { MISSING_VALUE } from '../../../utils/formatNumber';
 import type { LabelLocale } from './types';
 

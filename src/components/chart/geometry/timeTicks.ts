@@ -1,5 +1,5 @@
 import type { PlotCandle } from '../../../services/charts/candleSeries';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../services/charts/intervals';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/durations';
 import { formatLabelClock, formatLabelDate } from './labelText';
 import type { LabelLocale } from './types';
 

@@ -9,8 +9,8 @@ import Animated, {
 
 import { useTheme } from '../../../context/ThemeContext';
 import { useNow } from '../../../hooks/useNow';
-import { DAY_MS, HOUR_MS } from '../../../services/charts/intervals';
 import { fontFamilies, radii } from '../../../styles/tokens';
+import { DAY_MS, HOUR_MS } from '../../../utils/durations';
 import { Text } from '../../ui/text/Text';
 import { AnimatedText, createTextProps } from '../drawing/AnimatedText';
 import type { ChartFrame } from '../geometry/frame';

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Interval, Level } from '../../../services/api/types';
-import { DAY_MS, getDisplayTime, INTERVAL_DURATIONS_MS } from '../../../services/charts/intervals';
+import { getDisplayTime, INTERVAL_DURATIONS_MS } from '../../../services/charts/intervals';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../styles/tokens';
+import { DAY_MS } from '../../../utils/durations';
 import { formatCurrency, formatPrice } from '../../../utils/formatNumber';
 import { formatLabelClock, formatLabelDate } from '../../chart/geometry/labelText';
 import { getLevelLineWidth } from '../../chart/geometry/levels';
@@ -92,6 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
+    marginLeft: spacing.xs,
   },
   touchTimes: {
     flexDirection: 'row',
