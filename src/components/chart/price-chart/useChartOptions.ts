@@ -2,44 +2,18 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OverlayToggles } from '../../../hooks/useChartPreferences';
-import { useLanguage } from '../../../i18n/i18n';
 import type { Interval, Level } from '../../../services/api/types';
 import { findCandleIndex, type CandleSeries } from '../../../services/charts/candleSeries';
-import { getDisplayTime, INTERVAL_DURATIONS_MS } from '../../../services/charts/intervals';
-import { COMPACT_UNITS } from '../../../utils/formatNumber';
-import { formatDate } from '../../../utils/formatTime';
+import { INTERVAL_DURATIONS_MS } from '../../../services/charts/intervals';
 import { TIME_AXIS_HEIGHT } from '../geometry/frame';
-import { CHARACTER_WIDTH, formatCandleTime } from '../geometry/labelText';
-import type { ChartOptions, LabelLocale, PlotLevel } from '../geometry/types';
+import { CHARACTER_WIDTH } from '../geometry/labelText';
+import type { ChartOptions, PlotLevel } from '../geometry/types';
+import { formatOpenTime, useLabelLocale } from '../labelLocale';
 
 const RSI_HEIGHT = 78;
 const AXIS_PADDING = 14;
 /** The countdown's `23:59:59` sets the narrowest axis. */
 const MIN_AXIS_CHARACTER_COUNT = 8;
-
-export function useLabelLocale(): LabelLocale {
-  const { t } = useTranslation('chart');
-  const language = useLanguage();
-
-  return useMemo(
-    () => ({
-      months: Array.from({ length: 12 }, (_, month) =>
-        formatDate(Date.UTC(2000, month, 15), language, 'month'),
-      ),
-      monthDay: t('dateTemplates.monthDay'),
-      monthYear: t('dateTemplates.monthYear'),
-      fullDate: t('dateTemplates.fullDate'),
-      compactUnits: COMPACT_UNITS[language],
-    }),
-    [language, t],
-  );
-}
-
-/** Names the candle that opens at `openTime` as the chart's time axis does. */
-export function formatOpenTime(openTime: number, interval: Interval, locale: LabelLocale): string {
-  const displayTime = getDisplayTime(openTime, interval);
-  return formatCandleTime(displayTime, INTERVAL_DURATIONS_MS[interval], locale);
-}
 
 function toPlotLevel({ price, touches }: Level): PlotLevel {
   return { price: Number(price), touchCount: touches };

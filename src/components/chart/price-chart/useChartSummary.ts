@@ -6,7 +6,7 @@ import type { CandleSeries } from '../../../services/charts/candleSeries';
 import { formatCurrency, formatPrice } from '../../../utils/formatNumber';
 import { getBaseAsset } from '../../../utils/symbols';
 import type { ChartOptions } from '../geometry/types';
-import { formatOpenTime } from './useChartOptions';
+import { formatOpenTime } from '../labelLocale';
 
 /** About as many candles as the chart shows when it opens. */
 const SUMMARY_CANDLE_COUNT = 60;

@@ -10,7 +10,7 @@ import { formatCurrency, formatPrice } from '../../../utils/formatNumber';
 import { formatLabelClock, formatLabelDate } from '../../chart/geometry/labelText';
 import { getLevelLineWidth } from '../../chart/geometry/levels';
 import type { LabelLocale } from '../../chart/geometry/types';
-import { formatOpenTime } from '../../chart/price-chart/useChartOptions';
+import { formatOpenTime } from '../../chart/labelLocale';
 import { Money } from '../../ui/money/Money';
 import { Tag } from '../../ui/tag/Tag';
 import { Text } from '../../ui/text/Text';
@@ -67,8 +67,8 @@ export function LevelRow(props: LevelRowProps) {
       </Touchable>
       {isSelected && (
         <View style={styles.touchTimes}>
-          {level.touchTimes.map((time, position) => (
-            <Tag key={position} tone="accent" label={formatOpenTime(time, interval, locale)} />
+          {level.touchTimes.map((time, index) => (
+            <Tag key={index} tone="accent" label={formatOpenTime(time, interval, locale)} />
           ))}
         </View>
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Chart, Interval, Level } from '../../../services/api/types';
-import { useLabelLocale } from '../../chart/price-chart/useChartOptions';
+import { useLabelLocale } from '../../chart/labelLocale';
 import { Button } from '../../ui/button/Button';
 import { Card } from '../../ui/card/Card';
 import { InfoButton } from '../../ui/info-button/InfoButton';
