@@ -1,6 +1,9 @@
 import { useImperativeHandle, useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
-import type { WebViewNavigationEvent } from 'react-native-webview/lib/WebViewTypes';
+import type {
+  WebViewErrorEvent,
+  WebViewNavigationEvent,
+} from 'react-native-webview/lib/WebViewTypes';
 
 import type { WebViewComponent } from '../src/services/services';
 
@@ -11,6 +14,7 @@ export function IframeWebView({
   style,
   onLoad,
   onLoadEnd,
+  onError,
 }: ComponentProps<WebViewComponent>) {
   const [reloadCount, setReloadCount] = useState(0);
   const url = source && 'uri' in source ? source.uri : undefined;
@@ -23,7 +27,9 @@ export function IframeWebView({
 
   function handleLoad(): void {
     const event = { nativeEvent: { url, loading: false, canGoBack: false } };
-    onLoad?.(event as WebViewNavigationEvent);
+    // A frame also fires `load` for the browser's error page.
+    if (navigator.onLine) onLoad?.(event as WebViewNavigationEvent);
+    else onError?.(event as WebViewErrorEvent);
     onLoadEnd?.(event as WebViewNavigationEvent);
   }
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Checkbox } from '../components/ui/checkbox/Checkbox';
+import { CoinIcon } from '../components/ui/coin-icon/CoinIcon';
 import { Divider } from '../components/ui/divider/Divider';
 import { EmptyState } from '../components/ui/empty-state/EmptyState';
 import { ErrorState } from '../components/ui/error-state/ErrorState';
@@ -27,7 +28,7 @@ import { getCoinName, searchTickers } from '../utils/coinSearch';
 import { getBaseAsset } from '../utils/symbols';
 
 function CoinChecklist({ symbols, query }: { symbols: string[] | null; query: string }) {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'markets']);
   const language = useLanguage();
   const isOnline = useIsOnline();
   const { data: tickers, isError, refetch } = useTickers();
@@ -60,10 +61,17 @@ function CoinChecklist({ symbols, query }: { symbols: string[] | null; query: st
       automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Divider}
-      ListEmptyComponent={<EmptyState icon={Search} title={t('coins.noMatch')} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Search}
+          title={t('coins.noMatch')}
+          message={t('markets:empty.noMatchMessage')}
+        />
+      }
       renderItem={({ item: { symbol, name } }) => (
         <Checkbox
           label={getBaseAsset(symbol)}
+          leading={<CoinIcon base={getBaseAsset(symbol)} size={28} />}
           detail={name}
           isChecked={symbols?.includes(symbol) ?? false}
           onChange={(isChecked) => setSelected(symbol, isChecked)}

@@ -12,14 +12,19 @@ import { ChipRow } from '../components/ui/chip/ChipRow';
 import { PageHeader } from '../components/ui/page-header/PageHeader';
 import { Screen } from '../components/ui/screen/Screen';
 import { SearchInput } from '../components/ui/search-input/SearchInput';
+import { useEffectiveWidth } from '../hooks/useEffectiveWidth';
 import type { PageProps } from '../navigation/routes';
 import { spacing } from '../styles/tokens';
 
 const INITIAL_FILTERS: MarketFilters = { query: '', sort: 'marketCap', isWatchlistOnly: false };
 
+/** Below this width the four chips fit only without the watchlist's label. */
+const NARROW_WIDTH = 375;
+
 export function MarketsPage({ navigation }: PageProps<'Markets'>) {
   const { t } = useTranslation('markets');
   const [filters, setFilters] = useState(INITIAL_FILTERS);
+  const isNarrow = useEffectiveWidth() < NARROW_WIDTH;
 
   function updateFilters(changes: Partial<MarketFilters>) {
     setFilters((current) => ({ ...current, ...changes }));
@@ -48,6 +53,7 @@ export function MarketsPage({ navigation }: PageProps<'Markets'>) {
           <Chip
             role="checkbox"
             icon={Star}
+            isIconOnly={isNarrow}
             label={t('watchlist.title')}
             isSelected={filters.isWatchlistOnly}
             onPress={() => updateFilters({ isWatchlistOnly: !filters.isWatchlistOnly })}

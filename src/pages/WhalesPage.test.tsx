@@ -171,6 +171,19 @@ describe('live rows', () => {
     expect(getListedIds()).toEqual(['new-3', 'new-2', 'new-1', NEW_LONG.id]);
   });
 
+  test('a scrolled list keeps its filters above the rows', async () => {
+    const { user } = await openWhales(createApi([SPOT_BUY, NEW_LONG]));
+    await findRow();
+
+    scrollFeed(600);
+    expect(
+      within(screen.getByTestId('event-feed')).queryByRole('radio', { name: 'Spot' }),
+    ).toBeNull();
+    await user.press(screen.getByRole('radio', { name: 'Spot' }));
+
+    await waitFor(() => expect(getListedIds()).toEqual(['spot']));
+  });
+
   test('a scrolled list still updates the rows that it shows', async () => {
     const { socket } = await openWhales(createApi([PENDING]));
     await findRow();

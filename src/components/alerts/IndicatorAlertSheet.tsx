@@ -61,6 +61,8 @@ function AlertsOffNotice() {
   );
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function NextRelease({ releaseAt, now }: { releaseAt: number | null; now: number }) {
   const { t } = useTranslation('alerts');
   const { t: translateHome } = useTranslation('home');
@@ -72,7 +74,10 @@ function NextRelease({ releaseAt, now }: { releaseAt: number | null; now: number
       {t('sheet.nextRelease', { time: formatReleaseTime(releaseAt, now, language) })}
       {' · '}
       <Text weight="semibold" color="accent">
-        {describeCountdown(getCountdown(releaseAt, now), translateHome)}
+        {describeCountdown(getCountdown(releaseAt, now), translateHome).replaceAll(
+          ' ',
+          NO_BREAK_SPACE,
+        )}
       </Text>
     </>
   );

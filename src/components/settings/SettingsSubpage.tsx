@@ -4,14 +4,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/routes';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { DataStatusBanner } from '../status/DataStatusBanner';
+import { Card } from '../ui/card/Card';
 import { ErrorState } from '../ui/error-state/ErrorState';
 import { Screen } from '../ui/screen/Screen';
 import { Skeleton, SkeletonGroup } from '../ui/skeleton/Skeleton';
 import { StackHeader } from '../ui/stack-header/StackHeader';
 
-const SKELETON_HEIGHTS = [96, 168, 120];
+const SKELETON_TITLE_WIDTHS = [120, 96, 148, 108];
 
 export function SettingsSubpage({ title, children }: { title: string; children: ReactNode }) {
   const navigation = useAppNavigation();
@@ -46,8 +47,12 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   if (query.isError) return <ErrorState isOffline={!isOnline} onRetry={query.refetch} />;
   return (
     <SkeletonGroup style={styles.skeletons}>
-      {SKELETON_HEIGHTS.map((height) => (
-        <Skeleton key={height} height={height} radius={radii.md} />
+      {SKELETON_TITLE_WIDTHS.map((width) => (
+        <Card key={width} style={styles.skeletonCard}>
+          <Skeleton width={width} height={14} />
+          <Skeleton height={10} />
+          <Skeleton width="60%" height={10} />
+        </Card>
       ))}
     </SkeletonGroup>
   );
@@ -61,4 +66,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   skeletons: { gap: spacing.xs },
+  skeletonCard: { gap: spacing.sm, paddingVertical: spacing.md },
 });

@@ -2,6 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useEffectiveWidth } from '../../../hooks/useEffectiveWidth';
 import { useIsPriceLive } from '../../../hooks/useIsPriceLive';
 import { useTicker } from '../../../hooks/useTickers';
 import { toggleWatchlistSymbol, useIsWatched } from '../../../hooks/useWatchlist';
@@ -25,6 +26,11 @@ interface CoinHeaderProps {
   onBack: () => void;
 }
 
+/** Below this width the subtitle has room only for the coin's name. */
+const NARROW_WIDTH = 375;
+/** On a narrow screen, a longer symbol needs the room of the badge's label. */
+const MAX_SHORT_SYMBOL_LENGTH = 4;
+
 /** Replaces the connection badge only while the price is live. */
 function CompactPrice({ symbol }: { symbol: string }) {
   const ticker = useTicker(symbol, { shouldFetch: false }).data;
@@ -44,6 +50,12 @@ export function CoinHeader({ symbol, name, isScrolled, onBack }: CoinHeaderProps
   const styles = useStyles();
   const isWatched = useIsWatched(symbol);
   const baseAsset = getBaseAsset(symbol);
+  const isNarrow = useEffectiveWidth() < NARROW_WIDTH;
+
+  function getSubtitle(): string {
+    if (name === undefined) return t('header.perpetual');
+    return isNarrow ? name : t('header.subtitle', { name });
+  }
 
   function toggleWatched(): void {
     triggerSelectionHaptic();
@@ -56,7 +68,11 @@ export function CoinHeader({ symbol, name, isScrolled, onBack }: CoinHeaderProps
         onBack={onBack}
         trailing={
           <View style={styles.trailing}>
-            {isScrolled ? <CompactPrice symbol={symbol} /> : <ConnectionBadge />}
+            {isScrolled ? (
+              <CompactPrice symbol={symbol} />
+            ) : (
+              <ConnectionBadge isCompact={isNarrow && baseAsset.length > MAX_SHORT_SYMBOL_LENGTH} />
+            )}
             <IconButton
               icon={Star}
               size={22}
@@ -74,7 +90,7 @@ export function CoinHeader({ symbol, name, isScrolled, onBack }: CoinHeaderProps
             {baseAsset}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {name === undefined ? t('header.perpetual') : t('header.subtitle', { name })}
+            {getSubtitle()}
           </Text>
         </View>
       </StackHeader>

@@ -34,8 +34,8 @@ export function Banner({
       role="alert"
       style={[
         styles.banner,
-        { backgroundColor: colors[`${tone}Tint`] },
-        isActionBelow && [styles.outlined, { borderColor: `${colors[tone]}55` }],
+        { backgroundColor: colors[`${tone}Tint`], borderColor: `${colors[tone]}33` },
+        isActionBelow && styles.withActionBelow,
         style,
       ]}
     >
@@ -65,13 +65,14 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     minHeight: 52,
+    borderWidth: 1,
     borderRadius: radii.md,
   },
-  outlined: { alignItems: 'flex-start', borderWidth: 1, paddingVertical: spacing.sm },
+  withActionBelow: { alignItems: 'flex-start', paddingVertical: spacing.sm },
   labels: { flex: 1, gap: 2 },
   actionBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

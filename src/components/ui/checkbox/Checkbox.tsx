@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../../styles/createThemedStyles';
@@ -11,13 +12,15 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  /** Shown between the box and the label. */
+  leading?: ReactNode;
   /** Secondary text at the end of the row. */
   detail?: string;
   disabled?: boolean;
 }
 
 /** A full-width row with a checkbox. */
-export function Checkbox({ label, isChecked, onChange, detail, disabled }: CheckboxProps) {
+export function Checkbox({ label, isChecked, onChange, leading, detail, disabled }: CheckboxProps) {
   const styles = useStyles();
 
   return (
@@ -34,6 +37,7 @@ export function Checkbox({ label, isChecked, onChange, detail, disabled }: Check
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <Icon icon={Check} size={16} color="textOnFill" />}
       </View>
+      {leading}
       <Text weight="medium" style={styles.label}>
         {label}
       </Text>

@@ -11,6 +11,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   isSelected: boolean;
   icon?: LucideIcon;
+  /** Hides `label`, which remains the accessible name. */
+  isIconOnly?: boolean;
   /** `radio` for one choice among several, `checkbox` for a toggle, `button` for an action. */
   role?: 'radio' | 'checkbox' | 'button';
 }
@@ -19,6 +21,7 @@ export function Chip({
   label,
   isSelected,
   icon,
+  isIconOnly = false,
   role = 'radio',
   style,
   ...touchableProps
@@ -36,9 +39,11 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={14} color={color} />}
-        <Text variant="caption" weight="medium" color={color} numberOfLines={1}>
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text variant="caption" weight="medium" color={color} numberOfLines={1}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

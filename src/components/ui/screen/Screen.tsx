@@ -18,6 +18,7 @@ export function Screen({ children, hasBottomInset = false, testID }: ScreenProps
 
   return (
     <View
+      role="main"
       testID={testID}
       style={{
         flex: 1,

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   group: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.xxs },
 });

@@ -1,8 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../../context/ThemeContext';
 import { useHeldItems } from '../../../hooks/useHeldItems';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useListInteraction } from '../../../hooks/useListInteraction';
@@ -26,6 +34,8 @@ interface EventFeedProps<Item> {
   sourceKinds: readonly SourceKind[];
   /** Scrolls with the rows. */
   header: ReactNode;
+  /** Follows `header`, and is pinned to the top once `header` has scrolled away. */
+  filters: ReactNode;
   emptyState: ReactElement;
   renderItem: ListRenderItem<Item>;
   /** Refetches the data of `header` on a pull to refresh. */
@@ -41,19 +51,40 @@ export function EventFeed<Item extends FeedItem>({
   filterKey,
   sourceKinds,
   header,
+  filters,
   emptyState,
   renderItem,
   refetchHeader,
 }: EventFeedProps<Item>) {
   const { items, query, refusal } = feed;
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [filtersHeight, setFiltersHeight] = useState(0);
+  const [areFiltersPinned, setAreFiltersPinned] = useState(false);
   const { isInteracting, interactionHandlers } = useListInteraction();
   const { visibleItems, heldCount } = useHeldItems(items, isScrolled || isInteracting, filterKey);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), refetchHeader()]));
 
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+
+  const scrollToFirstRow = useEffectEvent(() => {
+    if (areFiltersPinned)
+      listRef.current?.scrollToOffset({ offset: headerHeight, animated: false });
+  });
+  useEffect(() => scrollToFirstRow(), [filterKey]);
+
+  const filterBar = (
+    <View
+      style={{ backgroundColor: colors.background }}
+      onLayout={({ nativeEvent }) => setFiltersHeight(nativeEvent.layout.height)}
+    >
+      {filters}
+      <Divider />
+    </View>
+  );
 
   function showHeldItems() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -95,22 +126,32 @@ export function EventFeed<Item extends FeedItem>({
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={
             <>
-              {header}
-              <Divider />
+              <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+                {header}
+              </View>
+              {areFiltersPinned ? <View style={{ height: filtersHeight }} /> : filterBar}
             </>
           }
           ListEmptyComponent={renderPlaceholder()}
           ListFooterComponent={items.length > 0 ? <FeedFooter query={query} /> : null}
           onEndReached={fetchOlderItems}
           onEndReachedThreshold={1}
-          onScroll={({ nativeEvent }) =>
-            setIsScrolled(nativeEvent.contentOffset.y > FOLLOW_THRESHOLD)
-          }
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            setIsScrolled(contentOffset.y > FOLLOW_THRESHOLD);
+            setAreFiltersPinned(contentOffset.y > headerHeight);
+          }}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
           {...interactionHandlers}
         />
-        {isScrolled && heldCount > 0 && <NewItemsPill count={heldCount} onPress={showHeldItems} />}
+        <View style={styles.overlay}>
+          {areFiltersPinned && filterBar}
+          <View style={styles.pillArea}>
+            {isScrolled && heldCount > 0 && (
+              <NewItemsPill count={heldCount} onPress={showHeldItems} />
+            )}
+          </View>
+        </View>
       </View>
     </>
   );
@@ -119,4 +160,6 @@ export function EventFeed<Item extends FeedItem>({
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
   list: { flex: 1 },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  pillArea: { flex: 1, pointerEvents: 'box-none' },
 });

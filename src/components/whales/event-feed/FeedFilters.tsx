@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useEffectiveWidth } from '../../../hooks/useEffectiveWidth';
 import type { Liquidation, Market } from '../../../services/api/types';
 import { spacing } from '../../../styles/tokens';
 import { ConnectionBadge } from '../../status/ConnectionBadge';
@@ -17,6 +18,10 @@ interface FeedFiltersProps<Filter> {
   children?: ReactNode;
 }
 
+/** The widths from which the chips and the badge's longest label fit side by side. */
+const MIN_WIDTH = 360;
+const MIN_WIDTH_WITH_CHILDREN = 430;
+
 export function FeedFilters<Filter extends Market | Liquidation['side']>({
   options,
   value,
@@ -24,6 +29,7 @@ export function FeedFilters<Filter extends Market | Liquidation['side']>({
   children,
 }: FeedFiltersProps<Filter>) {
   const { t } = useTranslation('whales');
+  const isNarrow = useEffectiveWidth() < (children ? MIN_WIDTH_WITH_CHILDREN : MIN_WIDTH);
 
   return (
     <View style={styles.filters}>
@@ -43,7 +49,7 @@ export function FeedFilters<Filter extends Market | Liquidation['side']>({
           {children}
         </ChipRow>
       </View>
-      <ConnectionBadge />
+      <ConnectionBadge isCompact={isNarrow} />
     </View>
   );
 }

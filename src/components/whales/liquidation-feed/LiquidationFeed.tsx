@@ -37,19 +37,17 @@ export function LiquidationFeed({ symbol, onShowOnChart }: LiquidationFeedProps)
       feed={feed}
       filterKey={JSON.stringify([side, isLarge])}
       sourceKinds={['futuresTrades']}
-      header={
-        <>
-          <LiquidationTotalsCard query={totalsQuery} />
-          <FeedFilters options={SIDES} value={side} onChange={setSide}>
-            <Chip
-              role="checkbox"
-              label={t('filters.large')}
-              accessibilityHint={t('filters.largeHint')}
-              isSelected={isLarge}
-              onPress={() => setIsLarge(!isLarge)}
-            />
-          </FeedFilters>
-        </>
+      header={<LiquidationTotalsCard query={totalsQuery} />}
+      filters={
+        <FeedFilters options={SIDES} value={side} onChange={setSide}>
+          <Chip
+            role="checkbox"
+            label={t('filters.large')}
+            accessibilityHint={t('filters.largeHint')}
+            isSelected={isLarge}
+            onPress={() => setIsLarge(!isLarge)}
+          />
+        </FeedFilters>
       }
       emptyState={
         <EmptyState

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useEffectiveWidth } from '../../../hooks/useEffectiveWidth';
 import type { NotionalTotals, TotalsWindow } from '../../../services/api/types';
 import { radii, spacing } from '../../../styles/tokens';
 import { AsOfLabel } from '../../ui/as-of-label/AsOfLabel';
@@ -21,11 +22,13 @@ interface TotalsCardProps {
   explanation: string;
   /** The height of the content, which the loading state reserves. */
   contentHeight: number;
-  getCaption: (totals: NotionalTotals) => string;
+  getCaption: (totals: NotionalTotals) => string | undefined;
   renderContent: (totals: NotionalTotals) => ReactNode;
 }
 
 const WINDOWS = ['1h', '4h', '24h'] as const;
+/** Below this width the caption does not fit beside the window selector. */
+const NARROW_WIDTH = 360;
 
 /** The frame of both totals cards: title, window selector, and loading, error and stale states. */
 export function TotalsCard({
@@ -39,6 +42,13 @@ export function TotalsCard({
   const { t } = useTranslation('whales');
   const [selectedWindow, setSelectedWindow] = useState(initialWindow);
   const totals = query.data?.find(({ window }) => window === selectedWindow);
+  const isNarrow = useEffectiveWidth() < NARROW_WIDTH;
+  const captionText = totals && getCaption(totals);
+  const caption = captionText !== undefined && (
+    <Text variant="micro" color="textMuted">
+      {captionText}
+    </Text>
+  );
 
   function renderBody() {
     if (totals !== undefined) return renderContent(totals);
@@ -61,11 +71,7 @@ export function TotalsCard({
             </Text>
             <InfoButton title={t('totals.title')} body={explanation} />
           </View>
-          {totals && (
-            <Text variant="micro" color="textMuted">
-              {getCaption(totals)}
-            </Text>
-          )}
+          {!isNarrow && caption}
           {totals && query.isError && <AsOfLabel time={query.dataUpdatedAt} />}
         </View>
         <SegmentedControl
@@ -77,6 +83,7 @@ export function TotalsCard({
         />
       </View>
       {renderBody()}
+      {isNarrow && caption}
     </Card>
   );
 }

@@ -29,7 +29,9 @@ export function TradeTotalsCard({ query }: { query: TotalsQuery }) {
       explanation={t('totals.tradesInfo')}
       contentHeight={91}
       getCaption={({ trades }) =>
-        t('totals.undirected', { amount: formatCompactUsd(trades.large) })
+        trades.large > 0
+          ? t('totals.undirected', { amount: formatCompactUsd(trades.large) })
+          : undefined
       }
       renderContent={({ trades }) => <TradeBars totals={trades} />}
     />

@@ -42,12 +42,8 @@ export function TradeFeed({ symbol, onShowOnChart }: TradeFeedProps) {
         feed={feed}
         filterKey={market ?? 'all'}
         sourceKinds={SOURCE_KINDS[market ?? 'all']}
-        header={
-          <>
-            <TradeTotalsCard query={totalsQuery} />
-            <FeedFilters options={MARKETS} value={market} onChange={setMarket} />
-          </>
-        }
+        header={<TradeTotalsCard query={totalsQuery} />}
+        filters={<FeedFilters options={MARKETS} value={market} onChange={setMarket} />}
         emptyState={
           <EmptyState
             icon={Waves}

@@ -1,9 +1,11 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEffectiveWidth } from '../../../hooks/useEffectiveWidth';
 import type { WhaleTrade } from '../../../services/api/types';
 import { formatChange, formatCurrency, formatPrice } from '../../../utils/formatNumber';
+import { Icon } from '../../ui/icon/Icon';
 import { Text } from '../../ui/text/Text';
 import { EventRow } from '../event-row/EventRow';
 import { MarketTag } from '../market-tag/MarketTag';
@@ -15,7 +17,7 @@ interface WhaleRowProps {
 }
 
 /** Below this width the full pending text would wrap, and the row would shrink on its label. */
-const NARROW_WIDTH = 350;
+const NARROW_WIDTH = 370;
 
 export const WhaleRow = memo(function WhaleRow({ trade, onPress }: WhaleRowProps) {
   const { t } = useTranslation('whales');
@@ -40,7 +42,8 @@ export const WhaleRow = memo(function WhaleRow({ trade, onPress }: WhaleRowProps
       onPress={() => onPress(trade)}
     >
       <MarketTag market={trade.market} />
-      <Text variant="caption" color={trade.isPending ? 'warning' : 'textMuted'}>
+      {trade.isPending && <Icon icon={Hourglass} size={12} color="warning" />}
+      <Text variant="caption" color="textMuted">
         {detail}
       </Text>
     </EventRow>

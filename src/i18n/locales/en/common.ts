@@ -13,7 +13,6 @@ export const common = {
     clearSearch: 'Clear search',
     close: 'Close',
     dismiss: 'Dismiss',
-    done: 'Done',
     retry: 'Retry',
     save: 'Save',
     tryAgain: 'Try again',
@@ -50,7 +49,7 @@ export const common = {
   },
   loadError: {
     title: 'Couldn’t load this',
-    message: 'The server didn’t answer. Try again in a moment.',
+    message: 'The server didn’t answer.\nTry again in a moment.',
     offlineTitle: 'No connection',
     offlineMessage: 'This will load as soon as you’re back online.',
   },

@@ -47,8 +47,8 @@ export const settings = {
     whaleLongExit: 'Large sell, open interest down',
     whaleShortExit: 'Large buy, open interest down',
     largeTrade: 'Futures, no confirmed direction',
-    spotBuy: 'A whale buys on the spot market',
-    spotSell: 'A whale sells on the spot market',
+    spotBuy: 'A whale buys on spot',
+    spotSell: 'A whale sells on spot',
   },
   thresholdHints: {
     liquidation: '{{amount}} or more in one event',
@@ -57,7 +57,7 @@ export const settings = {
   coins: {
     title: 'Coins',
     all: 'All coins',
-    allHint: 'Includes coins that are listed later',
+    allHint: 'Includes new listings',
     selected_one: '{{count}} coin',
     selected_other: '{{count}} coins',
     search: 'Search by symbol or name',

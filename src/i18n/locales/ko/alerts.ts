@@ -7,8 +7,8 @@ export const alerts: Translation<typeof english> = {
   unreadCount: '읽지 않음 {{unreadCount}}개',
   empty: {
     title: '아직 알림이 없어요.',
-    offMessage: '알림을 켜면 고래 거래와 청산, 급등락 소식을 여기에서 볼 수 있어요.',
-    onMessage: '알림이 켜져 있어요. 고래 거래와 청산, 급등락 소식이 여기에 쌓여요.',
+    offMessage: '알림을 켜면 고래 거래와 청산,\n급등락 소식을 여기에서 볼 수 있어요.',
+    onMessage: '알림이 켜져 있어요.\n고래·청산·급등락 소식이 여기에 쌓여요.',
     action: '알림 설정하기',
   },
   clear: {
@@ -18,7 +18,7 @@ export const alerts: Translation<typeof english> = {
     confirm: '내역 지우기',
   },
   incomplete: {
-    title: '놓친 알림을 확인하지 못했어요',
+    title: '놓친 알림 확인 실패',
     message: '{{time}} 기준 알림이에요',
   },
   channels: { alerts: '알림', silent: '요약 및 방해 금지 시간' },

@@ -10,7 +10,6 @@ export const common: Translation<typeof english> = {
     clearSearch: '검색어 지우기',
     close: '닫기',
     dismiss: '알림 닫기',
-    done: '완료',
     retry: '재시도',
     save: '저장',
     tryAgain: '다시 시도',
@@ -52,7 +51,7 @@ export const common: Translation<typeof english> = {
   },
   loadError: {
     title: '불러오지 못했어요',
-    message: '서버가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
+    message: '서버가 응답하지 않아요.\n잠시 후 다시 시도해 주세요.',
     offlineTitle: '인터넷 연결 없음',
     offlineMessage: '인터넷에 다시 연결되면 바로 불러올게요.',
   },

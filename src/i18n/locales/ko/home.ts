@@ -91,7 +91,7 @@ export const home: Translation<typeof english> = {
     pathEnd: '60분 후',
     noPath: '이 발표 전후의 BTC 시세가 없어요.',
     periods: {
-      month: '{{month}}분',
+      month: '{{month}} 기준',
       quarter: '{{year}}년 {{quarter}}분기',
       week: '{{date}} 마감 주간',
     },
@@ -116,7 +116,7 @@ export const home: Translation<typeof english> = {
     end: '마지막 뉴스까지 모두 봤어요.',
     empty: {
       title: '아직 뉴스가 없어요',
-      message: '새 기사가 나오면 여기에 보여드릴게요.',
+      message: '새 기사가 나오면 여기에 보여 드릴게요.',
       notConfigured: '이 서버에는 뉴스 출처가 설정되어 있지 않아요.',
     },
     emptySaved: {

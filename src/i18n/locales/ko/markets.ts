@@ -11,8 +11,8 @@ export const markets: Translation<typeof english> = {
     title: '관심',
     add: '관심 코인에 추가',
     remove: '관심 코인에서 삭제',
-    added: '{{coin}} 관심 코인에 추가했어요',
-    removed: '{{coin}} 관심 코인에서 삭제했어요',
+    added: '{{coin}}, 관심 코인에 추가했어요',
+    removed: '{{coin}}, 관심 코인에서 삭제했어요',
   },
   empty: {
     showAll: '전체 코인 보기',
@@ -21,7 +21,7 @@ export const markets: Translation<typeof english> = {
     noWatchlistMatchMessage: '관심 코인 안에서만 검색했어요.',
     watchlistTitle: '관심 코인이 없어요',
     watchlistMessage:
-      '코인을 길게 누르거나 상세 화면에서 별을 눌러 보세요. 목록은 이 기기에만 저장돼요.',
+      '코인을 길게 누르거나 상세 화면에서 별을 눌러 보세요. 목록은 이 휴대폰에만 저장돼요.',
     noCoinsTitle: '아직 코인이 없어요',
     noCoinsMessage: '서버가 아직 거래소의 종목 정보를 받지 못했어요.',
   },

@@ -60,7 +60,7 @@ export const settings: Translation<typeof english> = {
   coins: {
     title: '코인',
     all: '모든 코인',
-    allHint: '앞으로 상장되는 코인도 포함해요',
+    allHint: '신규 상장 코인도 포함해요',
     selected_one: '{{count}}개 코인',
     selected_other: '{{count}}개 코인',
     search: '코인명 또는 심볼 검색',
