@@ -6,22 +6,17 @@ import type { ErrorBody, Subscription } from '../services/api/types';
 import { getChannelKey } from '../services/socket/LiveConnection';
 import type { LiveEventHandlers, LiveEvents } from '../services/socket/socket';
 
-interface Handlers extends LiveEventHandlers {
-  /** Called when the screen regains focus. Events sent in the meantime were not received. */
-  onResume?: () => void;
-}
-
 /**
  * Delivers the events of `subscription` to `handlers` while the screen is focused. `refusal` is
  * the server's reason if it refused the subscription.
  */
 export function useLiveSubscription(
-  subscription: Subscription | null,
-  handlers: Handlers,
+  subscription: Subscription,
+  handlers: LiveEventHandlers,
 ): { refusal: ErrorBody | null } {
   const { liveConnection } = useServices();
   const isFocused = useIsFocused();
-  const channelKey = subscription && getChannelKey(subscription);
+  const channelKey = getChannelKey(subscription);
   const [refused, setRefused] = useState<{ channelKey: string; error: ErrorBody } | null>(null);
 
   const latest = useRef({ subscription, handlers });
@@ -30,21 +25,14 @@ export function useLiveSubscription(
   });
 
   useEffect(() => {
-    if (!isFocused || channelKey === null || latest.current.subscription === null) return undefined;
+    if (!isFocused) return undefined;
     return liveConnection.subscribe(latest.current.subscription, {
       onEvent<Name extends keyof LiveEvents>(name: Name, payload: LiveEvents[Name]) {
-        const eventHandlers: LiveEventHandlers = latest.current.handlers;
-        eventHandlers[name]?.(payload);
+        latest.current.handlers[name]?.(payload);
       },
       onAcknowledge: (error) => setRefused(error && { channelKey, error }),
     });
   }, [channelKey, isFocused, liveConnection]);
-
-  const wasFocused = useRef(isFocused);
-  useEffect(() => {
-    if (isFocused && !wasFocused.current) latest.current.handlers.onResume?.();
-    wasFocused.current = isFocused;
-  }, [isFocused]);
 
   return { refusal: refused?.channelKey === channelKey ? refused.error : null };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
@@ -14,6 +15,7 @@ export function useSummary(): { query: UseQueryResult<MarketSummary>; refusal: E
   const query = useQuery({
     queryKey: SUMMARY_KEY,
     queryFn: ({ signal }) => getResponseData(api.GET('/v1/summary', { signal })),
+    subscribed: useIsFocused(),
   });
   const { refusal } = useLiveSubscription(
     { topic: 'summary' },
@@ -23,7 +25,6 @@ export function useSummary(): { query: UseQueryResult<MarketSummary>; refusal: E
         void queryClient.cancelQueries({ queryKey: SUMMARY_KEY });
         queryClient.setQueryData(SUMMARY_KEY, summary);
       },
-      onResume: () => void query.refetch(),
     },
   );
   return { query, refusal };

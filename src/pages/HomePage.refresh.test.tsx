@@ -38,3 +38,14 @@ test('after a failed refresh, the retry below the news fetches the newest page',
 
   expect(await screen.findByText('Story 0')).toBeOnTheScreen();
 });
+
+test('returning to Home fetches the summary events that it missed', async () => {
+  const { api, user } = await renderApp({ api: createHomeApi() });
+  await screen.findByText('₩1,478');
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  api.on('GET', '/v1/summary', buildSummary({ krwPerUsdt: 1502 }));
+
+  await user.press(screen.getByRole('tab', { name: 'Home' }));
+
+  expect(await screen.findByText('₩1,502')).toBeOnTheScreen();
+});
