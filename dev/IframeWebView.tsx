@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type ComponentProps } from 'react';
+import { useImperativeHandle, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import type {
   WebViewErrorEvent,
@@ -16,13 +16,11 @@ export function IframeWebView({
   onLoadEnd,
   onError,
 }: ComponentProps<WebViewComponent>) {
-  const [reloadCount, setReloadCount] = useState(0);
   const url = source && 'uri' in source ? source.uri : undefined;
 
   useImperativeHandle(ref, () => ({
     // A page cannot read or change the history of a cross-origin frame.
     goBack: () => {},
-    reload: () => setReloadCount((count) => count + 1),
   }));
 
   function handleLoad(): void {
@@ -36,7 +34,6 @@ export function IframeWebView({
   return (
     <View style={[{ flex: 1 }, style]}>
       <iframe
-        key={reloadCount}
         src={url}
         title={url}
         sandbox="allow-scripts"

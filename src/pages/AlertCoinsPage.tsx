@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCoinList } from '../components/settings/useSettingLabels';
 import { Checkbox } from '../components/ui/checkbox/Checkbox';
 import { CoinIcon } from '../components/ui/coin-icon/CoinIcon';
 import { Divider } from '../components/ui/divider/Divider';
@@ -95,7 +96,7 @@ export function AlertCoinsPage({ navigation }: PageProps<'AlertCoins'>) {
   function describeSelection(): string {
     if (symbols === null) return t('coins.pickHint');
     if (symbols.length === 0) return t('coins.noneSelected');
-    return symbols.map(getBaseAsset).join(', ');
+    return formatCoinList(symbols);
   }
 
   return (

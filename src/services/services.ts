@@ -11,7 +11,7 @@ import { QueryPersister } from './query/QueryPersister';
 import { LiveConnection } from './socket/LiveConnection';
 import type { Socket } from './socket/socket';
 
-export type WebViewHandle = Pick<WebView, 'goBack' | 'reload'>;
+export type WebViewHandle = Pick<WebView, 'goBack'>;
 export type WebViewComponent = ComponentType<WebViewProps & { ref?: Ref<WebViewHandle> }>;
 
 /** What an entry point chooses: everything that reaches outside the app. */

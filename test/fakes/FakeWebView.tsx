@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { WebViewComponent } from '../../src/services/services';
 
-export const webViewHandle = { goBack: jest.fn(), reload: jest.fn() };
+export const webViewHandle = { goBack: jest.fn() };
 
 /** Keeps its props on a view with the test ID `web-view`, so that tests can fire its events. */
 export function FakeWebView({ ref, ...props }: ComponentProps<WebViewComponent>) {

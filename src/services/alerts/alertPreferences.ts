@@ -34,7 +34,7 @@ export const alertSettingsSchema = v.object({
 /** What the user has chosen. It is sent to the server only while alerts are on. */
 export type AlertPreferences = v.InferOutput<typeof preferencesSchema>;
 
-export const DEFAULT_ALERT_PREFERENCES: AlertPreferences = {
+const DEFAULT_ALERT_PREFERENCES: AlertPreferences = {
   types: {
     whaleLongEntry: true,
     whaleShortEntry: true,

@@ -8,7 +8,7 @@ import { clamp } from './viewport';
 export const MAX_LEVEL_LABEL_COUNT = 8;
 export const MAX_TOUCH_LABEL_COUNT = 4;
 /** The space at the right end of a level's line for its touch count. */
-export const LEVEL_LABEL_WIDTH = 22;
+const LEVEL_LABEL_WIDTH = 22;
 
 const MIN_LABEL_DISTANCE = 11;
 const TAP_TOLERANCE = 22;
