@@ -58,7 +58,7 @@ export class CoinDetailPage {
       const lines = document.querySelectorAll<SVGPathElement>(
         '[data-testid=chart-rsi-segment] path',
       );
-      const distances = [...lines].flatMap((line) =>
+      const distances = Array.from(lines).flatMap((line) =>
         [...(line.getAttribute('d') ?? '').matchAll(/[ML]\s*([\d.]+) ([\d.]+)/g)].map((match) => {
           const point = new DOMPoint(Number(match[1]), Number(match[2]));
           const { x, y } = point.matrixTransform(line.getScreenCTM()!);
