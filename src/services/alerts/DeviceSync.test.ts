@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { FakePushSystem } from '../../../dev/push/FakePushSystem';
 import { createTestServices } from '../../../test/createTestServices';
 import { setAppState, setOnline } from '../../../test/device';
@@ -162,6 +164,15 @@ describe('while alerts are on', () => {
 
     expect(api.record).toBeUndefined();
     expect(useDeviceState.getState()).toMatchObject({ registration: null, isBlocked: true });
+  });
+
+  test('a corrupt stored registration deletes the record on launch', async () => {
+    closeApp();
+    await AsyncStorage.setItem('tidemark.store.device', '{');
+
+    await launchApp();
+
+    expect(api.record).toBeUndefined();
   });
 
   test('a record that the server lost is created again on launch', async () => {

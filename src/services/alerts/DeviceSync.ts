@@ -152,6 +152,7 @@ export class DeviceSync {
         async () => addAlerts(await this.gateway.getPresentedAlerts()),
         () => recoverAlerts(this.api),
         () => this.replaceRotatedToken(),
+        () => this.queueLostRegistration(),
         () => this.deleteQueuedTokens(),
         () => this.saveSettings(buildAlertSettings()),
       ];
@@ -205,6 +206,14 @@ export class DeviceSync {
     if (registration === null || registration.token === token) return;
     const { updatedAt: effectiveAt } = await this.createRecord(token, registration.settings);
     if (getRegistration() !== null) replaceRegistration({ ...registration, token, effectiveAt });
+  }
+
+  private async queueLostRegistration(): Promise<void> {
+    if (!useDeviceState.getState().isRegistrationLost) return;
+    if (getRegistration() === null && (await this.gateway.hasPermission())) {
+      queueTokenDeletion(await this.getToken());
+    }
+    useDeviceState.setState({ isRegistrationLost: false });
   }
 
   private async deleteQueuedTokens(): Promise<void> {

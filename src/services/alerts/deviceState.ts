@@ -15,6 +15,13 @@ const registrationSchema = v.object({
 
 export type Registration = v.InferOutput<typeof registrationSchema>;
 
+const INITIAL_STATE = {
+  registration: null,
+  tokensToDelete: [],
+  isBlocked: false,
+  isRegistrationLost: false,
+};
+
 export const useDeviceState = createPersistedStore({
   name: 'device',
   version: 1,
@@ -25,8 +32,11 @@ export const useDeviceState = createPersistedStore({
     tokensToDelete: v.array(v.string()),
     /** Whether the user denied or revoked the notification permission. */
     isBlocked: v.boolean(),
+    /** Whether this entry was corrupt, so that the server may hold a record that it omits. */
+    isRegistrationLost: v.boolean(),
   }),
-  initialState: { registration: null, tokensToDelete: [], isBlocked: false },
+  initialState: INITIAL_STATE,
+  stateAfterCorruption: { ...INITIAL_STATE, isRegistrationLost: true },
 });
 
 export function getRegistration(): Registration | null {

@@ -12,6 +12,8 @@ interface PersistedStoreOptions<State> {
   version: number;
   schema: v.GenericSchema<unknown, State>;
   initialState: State;
+  /** Replaces an entry that exists but cannot be read. Defaults to `initialState`. */
+  stateAfterCorruption?: State;
   /** Converts the state of another `version`. The result is validated against `schema`. */
   migrate?: (state: unknown, storedVersion: number) => unknown;
 }
@@ -22,6 +24,7 @@ function createStorage<State>({
   version,
   schema,
   migrate,
+  stateAfterCorruption,
 }: PersistedStoreOptions<State>): PersistStorage<State> {
   return {
     async getItem(key) {
@@ -33,7 +36,7 @@ function createStorage<State>({
           entry.version === version ? entry.state : migrate?.(entry.state, entry.version);
         return { version, state: v.parse(schema, state) };
       } catch {
-        return null;
+        return stateAfterCorruption ? { version, state: stateAfterCorruption } : null;
       }
     },
     async setItem(key, entry) {
