@@ -20,7 +20,11 @@ export function startServices({
   }
 
   const stopPersisting = queryPersister.start();
-  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+  let networkType: string | undefined;
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
+    // A socket of the previous network stays open, but receives nothing, until its ping times out.
+    if (networkType !== undefined && type !== networkType) liveConnection.stop();
+    networkType = type;
     onlineManager.setOnline(isConnected !== false);
     updateConnection();
   });

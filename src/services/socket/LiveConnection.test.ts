@@ -59,6 +59,16 @@ test('resubscribes and reports the reconnection', () => {
   expect(onReconnect).toHaveBeenCalledTimes(1);
 });
 
+test('reports a first connection that follows a subscription', () => {
+  const onReconnect = jest.fn();
+  const connection = new LiveConnection(new FakeSocket(), onReconnect);
+  connection.subscribe(WHALES, createSubscriber());
+
+  connection.start();
+
+  expect(onReconnect).toHaveBeenCalledTimes(1);
+});
+
 test('keeps a subscription until its last subscriber leaves', () => {
   const { socket, connection } = startConnection();
   const unsubscribeFirst = connection.subscribe(WHALES, createSubscriber());

@@ -93,6 +93,7 @@ export class LiveConnection {
     const channel: Channel = { subscription, subscribers: new Set(), refusal: null };
     this.channels.set(getChannelKey(subscription), channel);
     if (this.isLive) this.sendSubscribe(channel);
+    else this.hasMissedEvents = true;
     return channel;
   }
 
