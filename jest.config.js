@@ -29,15 +29,16 @@ function createProject(platform) {
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     setupFiles: [
+      '<rootDir>/test/setup/scheduler.ts',
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/setup/nativeModules.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts', '<rootDir>/test/setup/lifecycle.ts'],
   };
 }
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

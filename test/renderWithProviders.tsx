@@ -6,11 +6,13 @@ import { View } from 'react-native';
 
 import { AppProviders } from '../src/AppProviders';
 import { createTestServices, type Fakes } from './createTestServices';
+import { ensureFakeTimers } from './fakeTimers';
 
 const Stack = createNativeStackNavigator();
 
 /** Renders `element` as a focused screen inside the app's providers. */
 export async function renderWithProviders(element: ReactElement, fakes: Fakes = {}) {
+  ensureFakeTimers();
   const context = createTestServices(fakes);
 
   function Wrapper({ children }: { children: ReactNode }) {

@@ -14,11 +14,6 @@ import { darkPalette, lightPalette } from '../styles/tokens';
 const RELEASES_PATH = '/v1/indicators/{code}/releases';
 const CPI_CARD = { name: /^Consumer prices \(CPI\)/ };
 
-// The list and the animations update from timers, which then run only inside `act`.
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 async function renderExpandedCard(api = createHomeApi()) {
   const app = await renderApp({ api });
   await app.user.press(await screen.findByRole('button', CPI_CARD));

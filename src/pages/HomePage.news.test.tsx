@@ -12,11 +12,6 @@ import { loadSavedNews, writeSavedNews } from '../services/news/savedNewsStorage
 
 const STORIES = [1, 2, 3, 4].map((number) => buildNewsItem(number));
 
-// The list and the animations update from timers, which then run only inside `act`.
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 async function renderNews(api = createHomeApi()) {
   const app = await renderApp({ api });
   await screen.findByText('Story 1');

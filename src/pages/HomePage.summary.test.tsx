@@ -8,11 +8,6 @@ import { updatePreferences } from '../hooks/usePreferences';
 
 const EMPTY_SUMMARY = Object.fromEntries(Object.keys(buildSummary()).map((key) => [key, null]));
 
-// The list and the animations update from timers, which then run only inside `act`.
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 async function findSummary() {
   return within(await screen.findByTestId('summary'));
 }

@@ -147,6 +147,8 @@ describe('live prices', () => {
   // React gives a host element new props each time that its parent renders.
   test('an update renders only its own row', async () => {
     const { socket } = await openMarkets();
+    // FlashList renders once more, a frame after its first rows.
+    await act(() => jest.advanceTimersByTimeAsync(100));
     const otherElements = [
       getRow('ETHUSDT'),
       getRow('1000PEPEUSDT'),

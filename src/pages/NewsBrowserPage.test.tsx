@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
+import { pressAndroidBack } from '../../test/device';
 import { webViewHandle } from '../../test/fakes/FakeWebView';
 import { buildNewsItem, createHomeApi } from '../../test/fixtures/home';
 import { renderApp } from '../../test/renderApp';
@@ -8,21 +9,9 @@ import { renderApp } from '../../test/renderApp';
 const STORY_URL = 'https://www.wire.example/stories/1';
 const SECOND_PAGE = { url: 'https://other.example/a', title: 'Other page', canGoBack: true };
 
-type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
-let backListeners: BackListener[] = [];
-
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, listener) => {
-    backListeners = [listener, ...backListeners];
-    return { remove: () => (backListeners = backListeners.filter((other) => other !== listener)) };
-  });
 });
-
-/** Calls the listeners as Android does: newest first, until one handles the press. */
-function pressAndroidBack() {
-  act(() => void backListeners.some((listener) => listener({} as never)));
-}
 
 async function openStory(url = STORY_URL) {
   const app = await renderApp({ api: createHomeApi({ news: [buildNewsItem(1, { url })] }) });

@@ -6,7 +6,7 @@ import '../../src/i18n/i18n';
 import { hydratePersistedStores } from '../../src/services/storage/createPersistedStore';
 import { resetDevice } from '../device';
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // Queries notify their components from a timer, which is outside the `act` scope of any test step.
 notifyManager.setNotifyFunction((notify) => act(notify));

@@ -70,12 +70,10 @@ test('with alerts off, the sheet offers to turn them on', async () => {
   expect(api.record).toBeDefined();
 });
 
-// Keep this test last: the switch to fake timers discards work that the app has scheduled.
 test('a save without a response fails after 10 s', async () => {
   const { user, api } = await renderSheet();
   api.stall('PUT', '/v1/device');
   await user.press(getLead('15 min before'));
-  jest.useFakeTimers();
 
   fireEvent.press(getSaveButton());
   await act(() => jest.advanceTimersByTimeAsync(9900));
