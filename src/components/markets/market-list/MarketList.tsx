@@ -90,6 +90,7 @@ export function MarketList({ filters, onClearFilters, onSelectSymbol }: MarketLi
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
         refreshControl={refreshControl}
         {...interactionHandlers}
       />
