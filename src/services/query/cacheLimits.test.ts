@@ -2,6 +2,7 @@ import {
   MAX_ENTRIES_PER_RESOURCE,
   MAX_ENTRY_AGE_MS,
   MAX_LENGTH_PER_RESOURCE,
+  MAX_TOTAL_LENGTH,
   selectEvictedKeys,
 } from './cacheLimits';
 
@@ -24,6 +25,15 @@ test('large entries evict only entries of their own resource', () => {
     buildEntry('chart', 2, length),
     buildEntry('chart', 3, length),
   ];
+
+  expect(selectEvictedKeys(entries, 100)).toEqual(['chart-2']);
+});
+
+test('the total limit evicts old entries, but not the newest of a resource', () => {
+  const largeEntries = ['chart', 'stats', 'news', 'tickers'].map((resource) =>
+    buildEntry(resource, 3, MAX_TOTAL_LENGTH / 4),
+  );
+  const entries = [buildEntry('summary', 1), buildEntry('chart', 2), ...largeEntries];
 
   expect(selectEvictedKeys(entries, 100)).toEqual(['chart-2']);
 });
