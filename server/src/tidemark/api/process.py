@@ -21,6 +21,7 @@ from tidemark.realtime.server import StallAbortingServer
 from tidemark.runtime import Runtime
 
 _SHUTDOWN_TIMEOUT_SECONDS = 10
+_WEBSOCKET_PING_SECONDS = 60
 
 
 @asynccontextmanager
@@ -57,6 +58,8 @@ def create_server(app: ASGIApp, settings: Settings, host: str, port: int) -> uvi
             lifespan="off",
             ws=FrameWritingProtocol,
             ws_max_size=MAX_MESSAGE_BYTES,
+            # Socket.IO has its own ping, which cannot close a connection whose buffer is full.
+            ws_ping_interval=_WEBSOCKET_PING_SECONDS,
             # Compressing each frame once per client would cost more than sending it.
             ws_per_message_deflate=False,
             proxy_headers=bool(settings.trusted_proxies),

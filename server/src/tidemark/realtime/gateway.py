@@ -58,6 +58,8 @@ class SocketGateway:
             # A client that stops reading misses a ping and is dropped.
             ping_interval=_PING_SECONDS,
             ping_timeout=_PING_SECONDS,
+            # The WebSocket transport times out by itself, and the monitor costs a timer per client.
+            monitor_clients=False,
             # A client's calls run in order, so an unsubscribe never overtakes its subscribe.
             async_handlers=False,
         )
