@@ -83,6 +83,10 @@ defineScenes('trade-sheet', {
   loaded,
   loading,
   error,
+  async pending(app) {
+    await openTradeSheet(app, ({ isPending }) => isPending);
+    await app.waitUntilLoaded();
+  },
   async spot(app) {
     await openTradeSheet(app, ({ market }) => market === 'spot');
     await app.waitUntilLoaded();

@@ -6,7 +6,7 @@ import { useEffectiveWidth } from '../../../hooks/useEffectiveWidth';
 export function useMarketColumns(): { sparklineWidth: number; priceWidth: number } {
   const { fontScale } = useWindowDimensions();
   const effectiveWidth = useEffectiveWidth();
-  if (effectiveWidth < 300) return { sparklineWidth: 0, priceWidth: 0 };
+  if (effectiveWidth < 330) return { sparklineWidth: 0, priceWidth: 0 };
   return effectiveWidth < 375
     ? { sparklineWidth: 36, priceWidth: 86 * fontScale }
     : { sparklineWidth: 64, priceWidth: 96 * fontScale };

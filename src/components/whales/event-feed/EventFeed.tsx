@@ -1,13 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext';
@@ -29,7 +22,7 @@ import { NewItemsPill } from './NewItemsPill';
 
 interface EventFeedProps<Item> {
   feed: LiveFeed<Item>;
-  /** Identifies the feed's filter; a change releases the held rows. */
+  /** Identifies the feed's filter; a change releases the held rows and scrolls to the top. */
   filterKey: string;
   sourceKinds: readonly SourceKind[];
   /** Scrolls with the rows. */
@@ -70,11 +63,9 @@ export function EventFeed<Item extends FeedItem>({
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
-  const scrollToFirstRow = useEffectEvent(() => {
-    if (areFiltersPinned)
-      listRef.current?.scrollToOffset({ offset: headerHeight, animated: false });
-  });
-  useEffect(() => scrollToFirstRow(), [filterKey]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
 
   const filterBar = (
     <View

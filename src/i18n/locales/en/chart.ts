@@ -44,7 +44,7 @@ export const chart = {
     unpin: 'Unpin',
     help: 'How to pin a timeframe',
     helpTitle: 'Pin your favourite timeframes',
-    helpMessage: 'Press and hold a timeframe to pin or unpin it.',
+    helpMessage: 'Press and hold one to pin or unpin it.',
   },
   overlays: {
     sma: 'SMA',

@@ -8,8 +8,8 @@ export const markets = {
     title: 'Watchlist',
     add: 'Add to watchlist',
     remove: 'Remove from watchlist',
-    added: '{{coin}} added to your watchlist',
-    removed: '{{coin}} removed from your watchlist',
+    added: 'Added {{coin}} to your watchlist',
+    removed: 'Removed {{coin}} from your watchlist',
   },
   empty: {
     showAll: 'Show all coins',

@@ -33,9 +33,9 @@ export const whales = {
     loadMoreFailed: 'Couldn’t load older rows.',
     end: 'Nothing older',
     noTradesTitle: 'No whale trades yet',
-    noTradesMessage: 'Large trades appear here the moment they happen.',
+    noTradesMessage: 'Large trades appear here as they happen.',
     noLiquidationsTitle: 'No liquidations yet',
-    noLiquidationsMessage: 'Forced closes appear here the moment they happen.',
+    noLiquidationsMessage: 'Forced closes appear here as they happen.',
   },
   totals: {
     title: 'Totals',

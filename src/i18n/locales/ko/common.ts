@@ -38,7 +38,7 @@ export const common: Translation<typeof english> = {
     refreshFailed: '새로 고치지 못했어요',
     savedAsOf: '{{time}} 기준으로 저장된 데이터예요',
     delayed: '데이터가 지연되고 있어요',
-    staleSince: '{{time}} 이후 {{name}} 업데이트가 없어요',
+    staleSince: '{{time}} 이후 {{name}} 업데이트 없음',
     neverUpdated: '아직 {{name}}에서 받은 데이터가 없어요',
   },
   crash: {

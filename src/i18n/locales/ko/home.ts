@@ -82,7 +82,7 @@ export const home: Translation<typeof english> = {
     },
     rowDescription:
       '{{date}}, 발표치 {{value}}. BTC 발표 전 60분: {{before}}. 발표 후 60분: {{after}}. 당일 종가까지: {{dayClose}}.',
-    footnote: '지난 발표 전후의 BTC 변동이에요. 과거 기록일 뿐이에요.',
+    footnote: '지난 발표 전후의 BTC 변동 기록일 뿐이에요.',
     info: '발표치는 처음 공개된 값이에요. 이후의 수정치는 반영하지 않아요.\n\n세 가지 비율은 발표 전 60분, 발표 후 60분, 발표부터 다음 00:00 UTC(한국 시각 오전 9시)까지의 BTC 등락률이에요. 구간이 끝나지 않았거나 시세가 없으면 —로 표시해요.\n\n행을 누르면 그 발표 전후의 BTC 흐름을 볼 수 있어요.',
     pathTitle: '{{date}} 전후 BTC',
     pathDescription:
@@ -121,7 +121,7 @@ export const home: Translation<typeof english> = {
     },
     emptySaved: {
       title: '저장한 뉴스가 없어요',
-      message: '기사를 왼쪽으로 밀거나 폴더 아이콘을 누르면 이 휴대폰에 저장돼요.',
+      message: '기사를 왼쪽으로 밀거나 폴더 아이콘을 누르면\n이 휴대폰에 저장돼요.',
       action: '전체 뉴스 보기',
     },
   },

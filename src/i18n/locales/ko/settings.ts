@@ -10,9 +10,9 @@ export const settings: Translation<typeof english> = {
     title: '푸시 알림',
     on: '앱을 닫아도 알림이 와요',
     turningOn: '켜는 중…',
-    off: '꺼짐. 서버에 저장된 정보가 없어요.',
-    deleting: '꺼짐. 서버에서 정보를 삭제하는 중…',
-    deletionQueued: '꺼짐. 서버에 연결되는 대로 정보를 삭제할게요.',
+    off: '꺼짐 · 서버에 저장된 정보 없음',
+    deleting: '꺼짐 · 서버에서 삭제하는 중…',
+    deletionQueued: '꺼짐 · 서버에 연결되는 대로 정보를 삭제할게요.',
     preview_one: '이 설정이면 지난 24시간 동안 <bold>약 {{total}}건</bold>',
     preview_other: '이 설정이면 지난 24시간 동안 <bold>약 {{total}}건</bold>',
     previewLoading: '지난 24시간의 알림 수를 세는 중…',
@@ -132,7 +132,7 @@ export const settings: Translation<typeof english> = {
     emptyTitle: '저장된 정보가 없어요',
     emptyMessage:
       '서버에는 이 휴대폰의 기록이 없어요. 알림을 켜면 푸시 토큰과 알림 설정만 저장돼요.',
-    intro: '서버가 이 휴대폰에 대해 가진 정보의 전부예요. 알림을 끄면 삭제돼요.',
+    intro: '서버에 저장된 이 휴대폰의 정보는 이게 전부예요. 알림을 끄면 삭제돼요.',
     token: '푸시 토큰',
     platform: '플랫폼',
     platforms: { ios: 'iOS', android: 'Android' },
@@ -156,7 +156,7 @@ export const settings: Translation<typeof english> = {
     notConfigured: '이 서버에서는 제공하지 않아요',
     gap: '{{start}} – {{end}} 누락',
     openWebsite: '{{name}} 웹사이트 열기',
-    demoMessage: '이 서버의 시세와 뉴스는 실제가 아닌 모의 데이터예요.',
+    demoMessage: '시세와 뉴스는 실제가 아닌 모의 데이터예요.',
     kinds: {
       prices: '시세',
       futuresTrades: '선물 체결',
@@ -173,7 +173,7 @@ export const settings: Translation<typeof english> = {
   about: {
     title: '앱 정보 및 유의 사항',
     version: '버전 {{version}}',
-    tagline: '무기한 선물의 주요 가격대와 고래 흐름, 미국 경제 지표를 한곳에서.',
+    tagline: '무기한 선물의 주요 가격대와 고래 흐름,\n미국 경제 지표를 한곳에서.',
     adviceTitle: '정보 제공 전용',
     advice:
       'Tidemark는 매매나 중개, 투자 자문을 제공하지 않으며 어떤 내용도 매수·매도 권유가 아니에요. 가상자산은 변동성이 크고, 투자 판단의 책임은 본인에게 있어요.',
