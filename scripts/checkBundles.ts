@@ -1,18 +1,19 @@
-/** Exports the production Hermes bundles and checks their contents and size. */
+/** Exports the production Hermes bundles and checks their size and contents. */
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-const OUTPUT_DIRECTORY = 'dist';
+const PLAIN_DIRECTORY = 'dist/plain';
+const SOURCE_MAP_DIRECTORY = 'dist/source-maps';
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 6_000_000;
 const FORBIDDEN_SOURCE = /^\/(dev|test|e2e)\/|^\/src\/.*\.test\./;
 
-function exportBundles(): void {
+function exportBundles(outputDirectory: string, ...flags: string[]): void {
   const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync(
     'npx',
-    ['expo', 'export', ...platformFlags, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+    ['expo', 'export', ...platformFlags, ...flags, '--output-dir', outputDirectory],
     {
       stdio: 'inherit',
       env: { TIDEMARK_SERVER_URL: 'https://api.example.com', ...process.env, EXPO_OFFLINE: '1' },
@@ -20,16 +21,18 @@ function exportBundles(): void {
   );
 }
 
-function listProblems(platform: string): string[] {
-  const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+function findBundle(outputDirectory: string, platform: string): string {
+  const directory = path.join(outputDirectory, '_expo/static/js', platform);
   const fileName = readdirSync(directory).find((name) => name.endsWith('.hbc'));
-  if (!fileName) return [`${directory} holds no Hermes bundle`];
+  if (!fileName) throw new Error(`${directory} holds no Hermes bundle`);
+  return path.join(directory, fileName);
+}
 
-  const bundlePath = path.join(directory, fileName);
-  const { size } = statSync(bundlePath);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
+function listProblems(platform: string): string[] {
+  // Without a source map, Hermes embeds the debug information, so the plain bundle is the larger.
+  const { size } = statSync(findBundle(PLAIN_DIRECTORY, platform));
+  const sourceMap = readFileSync(`${findBundle(SOURCE_MAP_DIRECTORY, platform)}.map`, 'utf8');
+  const { sources } = JSON.parse(sourceMap) as { sources: string[] };
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
 
   const problems = sources
@@ -44,7 +47,8 @@ function listProblems(platform: string): string[] {
   return problems;
 }
 
-exportBundles();
+exportBundles(PLAIN_DIRECTORY);
+exportBundles(SOURCE_MAP_DIRECTORY, '--source-maps');
 for (const problem of PLATFORMS.flatMap(listProblems)) {
   console.error(problem);
   process.exitCode = 1;
