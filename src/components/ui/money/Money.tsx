@@ -30,6 +30,8 @@ export function Money({
 }: MoneyProps) {
   const language = useLanguage();
   const amount = compact ? formatCompact(value, language) : formatPrice(value, precision);
+  // In its own `Text`, a Korean unit gets the system font and with it the weight of the digits.
+  const [digits, koreanUnit] = amount.split(/(?=[가-힣])/);
 
   return (
     <Text variant={variant} weight={weight} tabular {...textProps}>
@@ -42,7 +44,8 @@ export function Money({
           {sign}
         </Text>
       )}
-      {amount}
+      {digits}
+      {koreanUnit !== undefined && <Text>{koreanUnit}</Text>}
     </Text>
   );
 }
