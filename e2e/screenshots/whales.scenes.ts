@@ -7,7 +7,7 @@ import { defineScenes } from './scene';
 type TradePredicate = (trade: WhaleTrade, index: number) => boolean;
 
 const TRADE_ROW = /^whale-row-/;
-const LABEL_DELAY_MS = 6 * 60_000;
+const SAMPLING_INTERVAL = 8;
 
 async function filterTrades(app: App, isSelected: TradePredicate): Promise<void> {
   await app.network.editResponses<components['schemas']['Page_WhaleTrade_']>(
@@ -37,9 +37,10 @@ const trades = createLiveScenes({
 defineScenes('whales', {
   ...trades,
   async loaded(app) {
-    // Only older futures trades have their labels, and the newer ones would fill the screen.
-    const labelledUntil = Date.now() - LABEL_DELAY_MS;
-    await filterTrades(app, ({ time }, index) => index === 0 || time < labelledUntil);
+    // Pending and spot trades would fill the screen: only older futures trades have a label.
+    await filterTrades(app, ({ market, isPending }, index) =>
+      market === 'spot' || isPending ? index % SAMPLING_INTERVAL === 0 : true,
+    );
     await trades.loaded(app);
   },
   async empty(app) {
