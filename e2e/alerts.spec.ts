@@ -1,3 +1,5 @@
+import AxeBuilder from '@axe-core/playwright';
+
 import { AlertsPage } from './pages/AlertsPage';
 import { SettingsPage } from './pages/SettingsPage';
 import { expect, test } from './support/fixtures';
@@ -45,3 +47,28 @@ test('an alert that was pushed while the app was closed is recovered and opens i
   await alerts.rows.filter({ hasText: 'ADA whale long entry' }).tap();
   await expect(page.getByRole('img', { name: /^ADA candlestick chart/ })).toBeVisible();
 });
+
+for (const colorScheme of ['dark', 'light'] as const) {
+  test(`axe finds no violation in Settings and Alerts in the ${colorScheme} theme`, async ({
+    page,
+    openApp,
+  }) => {
+    const alerts = new AlertsPage(page);
+    async function listViolations(testId: string) {
+      const axe = new AxeBuilder({ page })
+        .include(`[data-testid=${testId}]`)
+        .include('[role=tablist]');
+      return (await axe.analyze()).violations;
+    }
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await openApp('/settings');
+    await new SettingsPage(page).enableAlerts();
+    expect(await listViolations('settings-page')).toEqual([]);
+
+    await page.getByRole('button', { name: /^Send a test notification/ }).tap();
+    await alerts.tab.tap();
+    await expect(alerts.rows).not.toHaveCount(0, PIPELINE_TIMEOUT);
+
+    expect(await listViolations('alerts-page')).toEqual([]);
+  });
+}
