@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -71,7 +71,8 @@ async def get_sealed_until(session: AsyncSession) -> int:
 
 
 async def has_events_since(session: AsyncSession, start_at: int) -> bool:
-    return bool(await session.scalar(select(exists().where(EventRow.appended_at >= start_at))))
+    # The generic plan of a prepared EXISTS scans the whole table when no event matches.
+    return bool(await session.scalar(select(start_at <= _LAST_APPENDED_AT)))
 
 
 async def delete_events(session: AsyncSession, end_at: int) -> None:
