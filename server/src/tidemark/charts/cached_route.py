@@ -1,7 +1,6 @@
 """A route that keeps each response for a second, plain and compressed."""
 
 from collections.abc import Callable, Coroutine
-from functools import lru_cache
 from typing import Any
 
 from fastapi import Request, Response
@@ -10,14 +9,14 @@ from fastapi.routing import APIRoute
 from tidemark.core.cache import LoadingCache
 from tidemark.core.clock import SECOND_MS
 from tidemark.core.encoded_body import EncodedBody
-from tidemark.runtime import Runtime, get_runtime
+from tidemark.runtime import Runtime, cache_per_runtime, get_runtime
 
 _TTL_MS = SECOND_MS
 # An entry takes about 0.2 MB at the default page size.
 _MAX_ENTRY_COUNT = 256
 
 
-@lru_cache(maxsize=4)
+@cache_per_runtime
 def _get_cache(runtime: Runtime) -> LoadingCache[EncodedBody]:
     return LoadingCache(runtime.clock, _MAX_ENTRY_COUNT, _TTL_MS)
 
