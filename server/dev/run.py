@@ -20,7 +20,9 @@ from dev.databases import (
     replace_database_name,
 )
 from dev.stack import Stack, StackOptions, open_stack
+from dev.upstream.exchange import ExchangeOptions, ExchangeSimulator
 from dev.whale_fixtures import seed_whale_fixtures
+from dev.whale_history import seed_whale_history
 from tidemark.bootstrap import open_runtime
 from tidemark.core.config import Settings, load_settings
 from tidemark.core.errors import ConfigurationError
@@ -53,6 +55,8 @@ def _open_development_storage() -> Iterator[Settings]:
 async def _seed_fixtures(stack: Stack) -> None:
     async with open_runtime(stack.settings, stack.clock) as runtime:
         await seed_whale_fixtures(runtime)
+        if stack.options.has_ambient_events:
+            await seed_whale_history(runtime, ExchangeSimulator(stack.clock, ExchangeOptions()))
 
 
 def _interrupt_once(_signal_number: int, _frame: FrameType | None) -> None:
