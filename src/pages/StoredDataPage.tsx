@@ -13,6 +13,7 @@ import { MARKET_ALERT_TYPES } from '../services/alerts/alertSchema';
 import { useDeviceState } from '../services/alerts/deviceState';
 import type { DeviceRecord, IndicatorAlert } from '../services/api/types';
 import { spacing } from '../styles/tokens';
+import { MISSING_VALUE } from '../utils/formatNumber';
 
 const VISIBLE_TOKEN_LENGTH = 6;
 
@@ -60,6 +61,10 @@ function RecordFields({ record }: { record: DeviceRecord }) {
           [t('storedData.platform'), t(`storedData.platforms.${record.platform}`)],
           [t('storedData.registeredAt'), formatTimestamp(record.registeredAt)],
           [t('storedData.updatedAt'), formatTimestamp(record.updatedAt)],
+          [
+            t('storedData.testedAt'),
+            record.testedAt ? formatTimestamp(record.testedAt) : MISSING_VALUE,
+          ],
         ]}
       />
       <FieldList

@@ -49,7 +49,7 @@ export class FakeAlertApi extends FakeApi {
   private saveRecord(request: RecordedRequest): DeviceRecord {
     const token = getToken(request);
     const registeredAt = this.recordsByToken.get(token)?.registeredAt ?? Date.now();
-    const record = { ...request.body, registeredAt, updatedAt: Date.now() };
+    const record = { ...request.body, registeredAt, testedAt: null, updatedAt: Date.now() };
     this.recordsByToken.set(token, record);
     return record;
   }

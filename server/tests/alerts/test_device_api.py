@@ -44,6 +44,7 @@ async def test_record_shows_what_was_registered(driver, client, clock):
         "platform": "ios",
         "settings": settings.model_dump(),
         "registeredAt": clock.get_time_ms(),
+        "testedAt": None,
         "updatedAt": clock.get_time_ms(),
     }
 

@@ -39,6 +39,7 @@ async def get_device_record(session: AsyncSession, token: str) -> DeviceRecord |
         select(
             DeviceRow.platform,
             DeviceRow.registered_at,
+            DeviceRow.tested_at,
             SubscriptionRow.settings,
             SubscriptionRow.start_at.label("updated_at"),
         )

@@ -88,6 +88,8 @@ class DeviceRecord(DeviceRegistration):
     """Everything that the server stores about a device, besides its token."""
 
     registered_at: EpochMs
+    tested_at: EpochMs | None
+    """The time of the last test notification."""
     updated_at: EpochMs
     """When `settings` last changed."""
 

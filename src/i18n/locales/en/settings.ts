@@ -136,6 +136,7 @@ export const settings = {
     platform: 'Platform',
     platforms: { ios: 'iOS', android: 'Android' },
     registeredAt: 'Registered',
+    testedAt: 'Last test notification',
     updatedAt: 'Last changed',
     alertTypes: 'Alert types',
     indicatorAlerts: 'Indicator alerts',

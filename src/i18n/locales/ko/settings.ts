@@ -137,6 +137,7 @@ export const settings: Translation<typeof english> = {
     platform: '플랫폼',
     platforms: { ios: 'iOS', android: 'Android' },
     registeredAt: '등록',
+    testedAt: '마지막 테스트 알림',
     updatedAt: '마지막 변경',
     alertTypes: '알림 유형',
     indicatorAlerts: '지표 알림',
