@@ -123,7 +123,7 @@ async def run_schemathesis(api_url, document, directory):
     """Return the HAR entry of each request."""
     (directory / "openapi.json").write_text(json.dumps(document))
     (directory / "schemathesis.toml").write_text(CONFIGURATION)
-    command = [Path(sys.executable).with_name("schemathesis"), "run", "openapi.json"]
+    command = [sys.executable, "-m", "schemathesis.cli", "run", "openapi.json"]
     process = await asyncio.create_subprocess_exec(
         *command, f"--url={api_url}", *OPTIONS, cwd=directory, env={"NO_PROXY": "127.0.0.1"}
     )
