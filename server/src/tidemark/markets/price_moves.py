@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from decimal import Decimal
 
 from tidemark.core.clock import SECOND_MS
+from tidemark.core.trading import compute_change_pct
 from tidemark.events.schemas import PriceMoveEvent
 from tidemark.markets.thresholds import (
     PRICE_MOVE_COOLDOWN_MS,
@@ -32,8 +33,8 @@ class PriceMoveDetector:
         while window[0][0] < time - PRICE_MOVE_WINDOW_MS:
             window.popleft()
 
-        change_pct = (price / window[0][1] - 1) * 100
-        if abs(change_pct) < get_price_move_threshold_pct(symbol):
+        change_pct = compute_change_pct(window[0][1], price)
+        if change_pct is None or abs(change_pct) < get_price_move_threshold_pct(symbol):
             return None
         cooldown_start_time = self._cooldown_start_times.get(symbol)
         if cooldown_start_time is not None and time - cooldown_start_time < PRICE_MOVE_COOLDOWN_MS:

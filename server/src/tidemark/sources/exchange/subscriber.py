@@ -5,13 +5,15 @@ import time
 from collections.abc import Callable, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
+from itertools import count
 from typing import Any
 
 import aiohttp
 import ccxt
 import structlog
 
-from tidemark.core.clock import Clock
+from tidemark.core.clock import SECOND_MS, Clock
+from tidemark.core.retry import Backoff
 from tidemark.sources.exchange.connection import Connection
 from tidemark.sources.exchange.types import InterruptionReason, StreamKind, StreamListener
 from tidemark.sources.exchange.venue import Channel, Mappings
@@ -45,10 +47,12 @@ class StreamTiming:
         return self.sparse_timeout_seconds if is_sparse else self.futures_timeout_seconds
 
     def generate_backoff_delays(self) -> Iterator[float]:
-        delay_seconds = self.initial_backoff_seconds
-        while True:
-            yield delay_seconds
-            delay_seconds = min(2 * delay_seconds, self.max_backoff_seconds)
+        backoff = Backoff(
+            first_delay_ms=round(self.initial_backoff_seconds * SECOND_MS),
+            max_delay_ms=round(self.max_backoff_seconds * SECOND_MS),
+        )
+        for failure_count in count():
+            yield backoff.compute_delay_ms(failure_count) / SECOND_MS
 
 
 class Subscriber:
