@@ -4,11 +4,10 @@ from decimal import Decimal
 from random import Random
 
 from dev.upstream.exchange import ExchangeSimulator
-from dev.upstream.exchange.simulator import get_whale_threshold
 from tidemark.core.clock import DAY_MS, MINUTE_MS
 from tidemark.core.trading import Market, PositionSide, TradeSide
 from tidemark.markets.service import store_open_interest
-from tidemark.markets.thresholds import OPEN_INTEREST_WINDOW_MS
+from tidemark.markets.thresholds import OPEN_INTEREST_WINDOW_MS, get_whale_threshold_usd
 from tidemark.runtime import Runtime
 from tidemark.sources.exchange.types import Fill, Liquidation, OpenInterest
 from tidemark.whales.merging import FillMerger, MergedTrade
@@ -32,7 +31,7 @@ def _generate_period(simulator: ExchangeSimulator, start_time: int) -> tuple[Fil
     contract = simulator.get_contract(symbol)
     time = start_time + random.randrange(_PERIOD_MS)
     price = contract.history.get_price(time) * contract.instrument.tick_size
-    threshold_quantity = get_whale_threshold(contract.instrument) / price
+    threshold_quantity = get_whale_threshold_usd(symbol) / price
 
     def draw_quantity(min_multiple: float) -> Decimal:
         return round(threshold_quantity * Decimal(min_multiple * random.paretovariate(2.2)), 3)
