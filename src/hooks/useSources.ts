@@ -15,3 +15,8 @@ export function useSources(): UseQueryResult<SourceList> {
     refetchInterval: POLL_INTERVAL_MS,
   });
 }
+
+export function useIsPriceSourceStale(): boolean {
+  const sources = useSources().data?.items ?? [];
+  return sources.some(({ kind, isStale }) => kind === 'prices' && isStale);
+}

@@ -6,13 +6,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
-import { useSources } from '../../hooks/useSources';
+import { useIsPriceSourceStale, useSources } from '../../hooks/useSources';
 import { StatusPill } from '../ui/status-pill/StatusPill';
 
 export function ConnectionBadge({ isCompact }: { isCompact?: boolean }) {
   const { t } = useTranslation();
   const status = useConnectionStatus();
   const sources = useSources().data;
+  const isPriceSourceStale = useIsPriceSourceStale();
 
   if (status === 'offline') {
     return (
@@ -32,7 +33,7 @@ export function ConnectionBadge({ isCompact }: { isCompact?: boolean }) {
   if (status === 'connecting') {
     return <StatusPill label={t('status.connecting')} icon={RefreshCw} isCompact={isCompact} />;
   }
-  if (sources?.items.some(({ kind, isStale }) => kind === 'prices' && isStale)) {
+  if (isPriceSourceStale) {
     return (
       <StatusPill label={t('status.delayed')} tone="warning" icon={Clock} isCompact={isCompact} />
     );
